@@ -1,0 +1,23 @@
+import { FIELD_SCHEMAS, type WritableCollection } from '../documents/collections';
+
+/** Returns the fields of `document` that a user can edit. */
+export function pickEditableFields(
+  collection: WritableCollection,
+  document: object,
+): Record<string, unknown> {
+  const { shape } = FIELD_SCHEMAS[collection];
+  return Object.fromEntries(Object.entries(document).filter(([name]) => name in shape));
+}
+
+function isSameValue(first: unknown, second: unknown): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Returns the fields of `current` whose values differ from `initial`. A form saves only these. */
+export function getChangedFields<T extends object>(initial: T, current: T): Partial<T> {
+  const changedFields: Partial<T> = {};
+  for (const name in current) {
+    if (!isSameValue(initial[name], current[name])) changedFields[name] = current[name];
+  }
+  return changedFields;
+}

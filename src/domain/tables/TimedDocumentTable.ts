@@ -1,0 +1,76 @@
+import type { SyncFields } from '../documents/fields';
+import type { TimeRange } from '../time/ranges';
+import { getUtcWeekIndex } from '../time/utcWeeks';
+import { DocumentTable } from './DocumentTable';
+
+type TimedDocument = SyncFields & { start: number; end: number | null };
+
+export function compareByStart(first: TimedDocument, second: TimedDocument): number {
+  return first.start - second.start || (first.id < second.id ? -1 : 1);
+}
+
+/** A table of entries or events, indexed by the UTC week of `start`. */
+export class TimedDocumentTable<T extends TimedDocument> extends DocumentTable<T> {
+  private readonly finishedByWeek = new Map<number, DocumentTable<T>>();
+  private readonly running = new DocumentTable<T>();
+  private maxDurationMs = 0;
+
+  /** Returns the documents that overlap `range`, by start. A running timer has no upper bound. */
+  listInRange(range: TimeRange): T[] {
+    const matches = this.running.list().filter((document) => document.start < range.end);
+    const firstWeekIndex = getUtcWeekIndex(range.start - this.maxDurationMs);
+    const lastWeekIndex = getUtcWeekIndex(range.end);
+    this.finishedByWeek.forEach((week, weekIndex) => {
+      if (weekIndex < firstWeekIndex || weekIndex > lastWeekIndex) return;
+      for (const document of week.list()) {
+        if (document.start < range.end && (document.end ?? Infinity) > range.start)
+          matches.push(document);
+      }
+    });
+    return matches.sort(compareByStart);
+  }
+
+  listRunning(): readonly T[] {
+    return this.running.list();
+  }
+
+  /**
+   * Returns the finished documents in one unsorted array for each UTC week, oldest week first.
+   * An array keeps its identity until that week changes, so it can key a cache of aggregates.
+   */
+  listWeeks(): (readonly T[])[] {
+    return [...this.finishedByWeek]
+      .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
+      .map(([, week]) => week.list())
+      .filter((documents) => documents.length > 0);
+  }
+
+  override put(document: T): void {
+    this.removeFromIndex(document.id);
+    super.put(document);
+    if (document.deleted_at !== null) return;
+    this.getBucket(document).put(document);
+    this.maxDurationMs = Math.max(
+      this.maxDurationMs,
+      (document.end ?? document.start) - document.start,
+    );
+  }
+
+  override remove(id: string): void {
+    this.removeFromIndex(id);
+    super.remove(id);
+  }
+
+  private removeFromIndex(id: string): void {
+    const document = this.get(id);
+    if (document) this.getBucket(document).remove(id);
+  }
+
+  private getBucket(document: T): DocumentTable<T> {
+    if (document.end === null) return this.running;
+    const weekIndex = getUtcWeekIndex(document.start);
+    const week = this.finishedByWeek.get(weekIndex) ?? new DocumentTable<T>();
+    this.finishedByWeek.set(weekIndex, week);
+    return week;
+  }
+}

@@ -1,0 +1,5 @@
+import type { CalendarAccess } from './calendarAccess';
+
+export function createDeviceCalendarAccess(): CalendarAccess {
+  return {};
+}

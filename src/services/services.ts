@@ -1,0 +1,20 @@
+import type { Authentication } from './authentication';
+import type { Billing } from './billing';
+import type { CalendarAccess } from './calendars/calendarAccess';
+import type { CallFunction } from './callFunction';
+import type { Connectivity } from './connectivity';
+import type { KeyValueStorage } from './storage/keyValueStorage';
+import type { RemoteDatabase } from './sync/remoteDatabase';
+
+/** Everything that differs between production, development and tests. */
+export interface Services {
+  storage: KeyValueStorage;
+  connectivity: Connectivity;
+  /** Returns a random UUID. */
+  createId(): string;
+  auth: Authentication;
+  callFunction: CallFunction;
+  database: RemoteDatabase;
+  billing: Billing;
+  calendars: CalendarAccess;
+}
