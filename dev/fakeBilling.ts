@@ -1,0 +1,5 @@
+import { unavailableBilling } from '../src/services/billing';
+
+export function createFakeBilling() {
+  return unavailableBilling;
+}

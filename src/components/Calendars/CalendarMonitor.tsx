@@ -1,0 +1,3 @@
+export function CalendarMonitor() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ConnectionTag() {
+  return null;
+}

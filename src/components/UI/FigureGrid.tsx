@@ -1,0 +1,67 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import type { PaletteColor } from '../../theme/palettes';
+import { SPACING } from '../../theme/tokens';
+import { Card } from './Card';
+import { Typography } from './Typography';
+
+const MIN_CARD_WIDTH = 136;
+
+export interface Figure {
+  label: string;
+  value: string;
+  note?: string;
+  color?: PaletteColor;
+}
+
+interface FigureGridProps {
+  figures: readonly Figure[];
+}
+
+/** Returns the largest text variant in which the longest value fits half a phone's width. */
+function getValueVariant(figures: readonly Figure[]) {
+  const maxLength = Math.max(...figures.map((figure) => figure.value.length));
+  if (maxLength <= 6) return 'figure';
+  return maxLength <= 7 ? 'title' : 'subtitle';
+}
+
+/** Cards of headline numbers in two columns, or one with large text. */
+export function FigureGrid({ figures }: FigureGridProps) {
+  const { fontScale } = useWindowDimensions();
+  const valueVariant = getValueVariant(figures);
+  return (
+    <View style={styles.grid}>
+      {figures.map(({ label, value, note, color }) => (
+        <Card
+          key={label}
+          style={[styles.card, { minWidth: MIN_CARD_WIDTH * Math.min(fontScale, 2) }]}
+        >
+          <View
+            accessible
+            role="group"
+            aria-label={[label, value, note].filter(Boolean).join(', ')}
+            style={styles.texts}
+          >
+            <Typography variant="caption" color="textSecondary">
+              {label}
+            </Typography>
+            <Typography variant={valueVariant} weight="semibold" color={color} isTabular>
+              {value}
+            </Typography>
+            {note ? (
+              <Typography variant="label" color="textTertiary">
+                {note}
+              </Typography>
+            ) : null}
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  card: { flexGrow: 1, flexBasis: '40%' },
+  texts: { gap: SPACING.xs },
+});

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADII, SPACING, TEXT_STYLES } from '../../theme/tokens';
+import { defineStyles, useTheme } from '../../theme/useTheme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface SearchFieldProps {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { palette } = useTheme();
+  return (
+    <View style={styles.box}>
+      <Icon name="search-outline" size={18} color="textSecondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.textTertiary}
+        value={value}
+        onChangeText={onChangeText}
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="textTertiary"
+          label={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADII.pill,
+    backgroundColor: palette.surfaceMuted,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    fontFamily: TEXT_STYLES.body.fontFamily,
+    fontSize: TEXT_STYLES.body.fontSize,
+    color: palette.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_SHEET_WIDTH, RADII, SPACING } from '../../theme/tokens';
+import { defineStyles } from '../../theme/useTheme';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Icon buttons before the close button. */
+  headerActions?: ReactNode;
+  /** The actions, pinned above the keyboard. */
+  footer?: ReactNode;
+  /** Gives `children` the full height and no ScrollView, for a virtualised list. */
+  isFullHeight?: boolean;
+}
+
+/** The body of a route that is registered with `SHEET_OPTIONS`. */
+export function Sheet({
+  title,
+  onClose,
+  children,
+  headerActions,
+  footer,
+  isFullHeight,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.container}
+    >
+      <Pressable
+        aria-hidden
+        focusable={false}
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.sheet,
+          isFullHeight && styles.fullHeight,
+          { marginTop: top + SPACING.xxxl, paddingBottom: bottom },
+        ]}
+      >
+        <View style={styles.header}>
+          <Typography
+            role="heading"
+            variant="title"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            {title}
+          </Typography>
+          {headerActions}
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        {isFullHeight ? (
+          <View style={[styles.content, styles.fullHeight]}>{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: palette.scrim,
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: palette.surface,
+  },
+  fullHeight: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    paddingLeft: SPACING.xxl,
+    paddingRight: SPACING.md,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.xxl, paddingBottom: SPACING.lg },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xxl,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+  },
+}));

@@ -1,0 +1,35 @@
+import { Switch } from 'react-native';
+
+import { useTheme } from '../../theme/useTheme';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'leading' | 'isDisabled'
+> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
+  const { palette } = useTheme();
+  const thumbColor = value ? palette.onPrimary : palette.onInverseSurface;
+  // react-native-web reads the colour of a checked thumb from `activeThumbColor`.
+  const thumbProps = { thumbColor, activeThumbColor: thumbColor };
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={rowProps.isDisabled}
+          trackColor={{ true: palette.primary, false: palette.border }}
+          ios_backgroundColor={palette.border}
+          {...thumbProps}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from './useChoice';
+import { useRootNavigation } from './useRootNavigation';
+
+/**
+ * Asks before the screen closes while `isDirty`. Returns `allowClose`: call it after saving, just
+ * before closing the screen.
+ */
+export function useDiscardGuard(isDirty: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const confirm = useConfirm();
+  const isCloseAllowedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const shouldClose =
+      isCloseAllowedRef.current ||
+      (await confirm({
+        title: t('discardChanges.title'),
+        message: t('discardChanges.message'),
+        confirmLabel: t('discardChanges.confirm'),
+        cancelLabel: t('discardChanges.cancel'),
+        isDestructive: true,
+      }));
+    if (shouldClose) navigation.dispatch(data.action);
+  });
+
+  return useCallback(() => {
+    isCloseAllowedRef.current = true;
+  }, []);
+}

@@ -1,0 +1,31 @@
+import dayjs from 'dayjs';
+import { getCalendars, getLocales } from 'expo-localization';
+
+// Read once: each call crosses to native code, and lists format hundreds of times.
+const IS_24_HOUR_CLOCK = getCalendars()[0].uses24hourClock ?? true;
+const DAY_AND_MONTH = getLocales()[0].regionCode === 'US' ? 'MMM D' : 'D MMM';
+const DAY_MONTH_AND_YEAR = getLocales()[0].regionCode === 'US' ? 'MMM D, YYYY' : 'D MMM YYYY';
+
+const DATE_FORMATS = {
+  weekday: 'ddd',
+  weekdayLong: 'dddd',
+  month: 'MMM',
+  monthYear: 'MMMM YYYY',
+  dayMonth: DAY_AND_MONTH,
+  dayMonthYear: DAY_MONTH_AND_YEAR,
+  weekdayDayMonth: `ddd, ${DAY_AND_MONTH}`,
+  weekdayDayMonthYear: `ddd, ${DAY_MONTH_AND_YEAR}`,
+};
+
+export function uses24HourClock(): boolean {
+  return IS_24_HOUR_CLOCK;
+}
+
+export function formatClockTime(timestamp: number): string {
+  return dayjs(timestamp).format(IS_24_HOUR_CLOCK ? 'HH:mm' : 'h:mm A');
+}
+
+/** `date` is a timestamp or a YYYY-MM-DD date. */
+export function formatDate(date: number | string, format: keyof typeof DATE_FORMATS): string {
+  return dayjs(date).format(DATE_FORMATS[format]);
+}

@@ -1,0 +1,18 @@
+import { useSyncExternalStore } from 'react';
+
+import { ToastHost, type ToastBackdrop } from '../components/App/ToastHost';
+import { navigationRef } from './navigationRef';
+
+function subscribeToOptions(listener: () => void): () => void {
+  return navigationRef.addListener('options', listener);
+}
+
+function getBackdrop(): ToastBackdrop {
+  if (!navigationRef.isReady() || navigationRef.getRootState()?.index === 0) return 'tabs';
+  return 'presentation' in (navigationRef.getCurrentOptions() ?? {}) ? 'sheet' : 'screen';
+}
+
+/** Positions the toasts for the current route. */
+export function RouteToasts() {
+  return <ToastHost backdrop={useSyncExternalStore(subscribeToOptions, getBackdrop)} />;
+}

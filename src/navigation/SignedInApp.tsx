@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+
+import { StorageNotices } from '../components/App/StorageNotices';
+import { ThemeScope } from '../components/App/ThemeScope';
+import { SyncScope } from '../components/Sync/SyncScope';
+import { InteractionTracker } from '../components/Timer/InteractionTracker';
+import { useAppStore } from '../hooks/useAppStore';
+import { usePreference } from '../hooks/usePreference';
+import { useTimeZoneReload } from '../hooks/useTimeZoneReload';
+import { ToastStoreContext } from '../hooks/useToast';
+import { createToastStore } from '../store/createToastStore';
+import { THEME_PREFERENCE } from '../store/themePreference';
+import { RootNavigator } from './RootNavigator';
+
+export function SignedInApp() {
+  const [themeSetting] = usePreference(THEME_PREFERENCE);
+  const [toastStore] = useState(createToastStore);
+  const loadHistory = useAppStore((state) => state.loadHistory);
+  useTimeZoneReload();
+
+  useEffect(() => {
+    // The first frame goes to the timeline.
+    const timer = setTimeout(loadHistory);
+    return () => clearTimeout(timer);
+  }, [loadHistory]);
+
+  return (
+    <ThemeScope setting={themeSetting}>
+      <ToastStoreContext value={toastStore}>
+        <SyncScope>
+          <InteractionTracker>
+            <StorageNotices>
+              <RootNavigator />
+            </StorageNotices>
+          </InteractionTracker>
+        </SyncScope>
+      </ToastStoreContext>
+    </ThemeScope>
+  );
+}

@@ -1,0 +1,3 @@
+export function SignedOutApp() {
+  return null;
+}

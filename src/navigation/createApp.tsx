@@ -1,0 +1,39 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+
+import { ServicesContext } from '../hooks/useServices';
+import { SessionStoreContext } from '../hooks/useSession';
+import { translator } from '../locales/translator';
+import { getRegionalDefaults } from '../services/deviceLocale';
+import type { Services } from '../services/services';
+import { createSessionStore, type SessionStore } from '../store/createSessionStore';
+import { SessionSwitch } from './SessionSwitch';
+
+export function createApp(services: Services): { App: ComponentType; sessionStore: SessionStore } {
+  const sessionStore = createSessionStore(services, () => ({
+    name: translator.t('session.personalWorkspaceName'),
+    ...getRegionalDefaults(),
+  }));
+  void preventAutoHideAsync();
+
+  function App() {
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <ServicesContext value={services}>
+              <SessionStoreContext value={sessionStore}>
+                <SessionSwitch />
+              </SessionStoreContext>
+            </ServicesContext>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  }
+
+  return { App, sessionStore };
+}

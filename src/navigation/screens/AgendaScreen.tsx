@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { ScreenLayout } from '../../components/UI/ScreenLayout';
+import { TitleBar } from '../../components/UI/TitleBar';
+
+export function AgendaScreen() {
+  const { t } = useTranslation();
+  return (
+    <ScreenLayout>
+      <TitleBar title={t('tabs.Agenda')} />
+    </ScreenLayout>
+  );
+}

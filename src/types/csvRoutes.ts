@@ -1,0 +1,3 @@
+export type CsvRoutes = Record<never, never>;
+
+export type CsvResults = Record<never, never>;

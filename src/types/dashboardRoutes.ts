@@ -1,0 +1,3 @@
+export type DashboardRoutes = Record<never, never>;
+
+export type DashboardResults = Record<never, never>;

@@ -1,0 +1,11 @@
+import type { PromptParams } from './prompt';
+
+export type EntryRoutes = {
+  /** Edits the entry `entryId`, or creates one from `start` to `end`. */
+  EntryEditor: { entryId: string } | { start: number; end: number };
+  ProjectPicker: PromptParams<{ selectedProjectId: string | null; title?: string }>;
+};
+
+export type EntryResults = {
+  ProjectPicker: { projectId: string | null };
+};

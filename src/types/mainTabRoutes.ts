@@ -1,0 +1,16 @@
+/** Dates are YYYY-MM-DD, and `to` is inclusive. */
+export interface ReportParams {
+  from?: string;
+  to?: string;
+  clientId?: string;
+  projectId?: string;
+  userId?: string;
+}
+
+export type MainTabRoutes = {
+  Timeline: { date?: string } | undefined;
+  Agenda: undefined;
+  Projects: undefined;
+  Reports: ReportParams | undefined;
+  Settings: undefined;
+};

@@ -1,0 +1,6 @@
+export type ProjectRoutes = {
+  ProjectDetail: { projectId: string };
+  ClientDetail: { clientId: string };
+};
+
+export type ProjectResults = Record<never, never>;

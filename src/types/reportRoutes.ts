@@ -1,0 +1,3 @@
+export type ReportRoutes = Record<never, never>;
+
+export type ReportResults = Record<never, never>;

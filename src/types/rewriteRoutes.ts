@@ -1,0 +1,3 @@
+export type RewriteRoutes = Record<never, never>;
+
+export type RewriteResults = Record<never, never>;

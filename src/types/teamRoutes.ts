@@ -1,0 +1,3 @@
+export type TeamRoutes = Record<never, never>;
+
+export type TeamResults = Record<never, never>;

@@ -1,0 +1,3 @@
+export type TimelineRoutes = Record<never, never>;
+
+export type TimelineResults = Record<never, never>;

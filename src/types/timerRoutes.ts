@@ -1,0 +1,3 @@
+export type TimerRoutes = Record<never, never>;
+
+export type TimerResults = Record<never, never>;

@@ -1,0 +1,3 @@
+export type VoiceRoutes = Record<never, never>;
+
+export type VoiceResults = Record<never, never>;
