@@ -1,3 +1,22 @@
-export type RewriteRoutes = Record<never, never>;
+import type { PromptParams } from './prompt';
 
-export type RewriteResults = Record<never, never>;
+/** A description to rewrite, with the project and task that give it context. */
+export interface RewriteSource {
+  text: string;
+  projectId: string | null;
+  taskId: string | null;
+}
+
+export type RewriteRoutes = {
+  AiConsent: PromptParams;
+  Rewrite: PromptParams<RewriteSource>;
+  RewriteAll: PromptParams<{ entryIds: string[] }>;
+};
+
+export type RewriteResults = {
+  /** Whether the user consented. */
+  AiConsent: boolean;
+  /** The accepted text. */
+  Rewrite: string;
+  RewriteAll: undefined;
+};

@@ -1,0 +1,81 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_DESCRIPTION_LENGTH } from '../../domain/documents/limits';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePrompt } from '../../hooks/usePrompt';
+import { useToast } from '../../hooks/useToast';
+import { SPACING } from '../../theme/tokens';
+import type { RewriteSource } from '../../types/rewriteRoutes';
+import { Button } from '../UI/Button';
+import { Typography } from '../UI/Typography';
+import { useRewriteGate } from './useRewriteGate';
+
+interface RewriteButtonProps extends RewriteSource {
+  onChangeText: (text: string) => void;
+}
+
+function findDisabledReason(text: string, isOnline: boolean) {
+  if (!isOnline) return 'rewrite.needsConnection';
+  if (text.trim() === '') return 'rewrite.needsText';
+  return text.length > MAX_DESCRIPTION_LENGTH ? 'rewrite.needsShorterText' : null;
+}
+
+/** Rewrites the description field of a form, and offers Undo until the field is edited again. */
+export function RewriteButton({ text, projectId, taskId, onChangeText }: RewriteButtonProps) {
+  const { t } = useTranslation();
+  const runWithAccess = useRewriteGate();
+  const openPrompt = usePrompt();
+  const showToast = useToast();
+  const disabledReason = findDisabledReason(text, useIsOnline());
+  const [lastRewrite, setLastRewrite] = useState<{ original: string; accepted: string }>();
+
+  const latestPropsRef = useRef({ text, onChangeText });
+  useEffect(() => {
+    latestPropsRef.current = { text, onChangeText };
+  });
+
+  async function handleRewrite() {
+    const accepted = await runWithAccess(() => openPrompt('Rewrite', { text, projectId, taskId }));
+    if (accepted === undefined || accepted === text) return;
+    if (latestPropsRef.current.text !== text) {
+      showToast({ message: t('rewrite.outdated'), isWarning: true });
+      return;
+    }
+    setLastRewrite({ original: text, accepted });
+    latestPropsRef.current.onChangeText(accepted);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button
+        label={t('rewrite.action')}
+        icon="sparkles-outline"
+        variant="secondary"
+        isCompact
+        isDisabled={disabledReason !== null}
+        onPress={handleRewrite}
+      />
+      {lastRewrite?.accepted === text && (
+        <Button
+          label={t('rewrite.undo')}
+          icon="arrow-undo-outline"
+          variant="text"
+          isCompact
+          onPress={() => onChangeText(lastRewrite.original)}
+        />
+      )}
+      {disabledReason && (
+        <Typography variant="caption" color="textSecondary" style={styles.reason}>
+          {t(disabledReason)}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

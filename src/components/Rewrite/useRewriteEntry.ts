@@ -1,0 +1,46 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TimeEntry } from '../../domain/documents/timeEntry';
+import {
+  buildDescriptionChange,
+  isReplacementCurrent,
+} from '../../domain/rewrite/descriptionChanges';
+import { useApplyChanges } from '../../hooks/useApplyChanges';
+import { useAppStoreApi } from '../../hooks/useAppStore';
+import { usePrompt } from '../../hooks/usePrompt';
+import { useToast } from '../../hooks/useToast';
+import { useRewriteGate } from './useRewriteGate';
+
+/** Returns a function that proposes a rewrite of a saved entry, and saves it with Undo on Accept. */
+export function useRewriteEntry(): (entry: TimeEntry) => Promise<void> {
+  const { t } = useTranslation();
+  const store = useAppStoreApi();
+  const runWithAccess = useRewriteGate();
+  const openPrompt = usePrompt();
+  const applyChanges = useApplyChanges();
+  const showToast = useToast();
+
+  return useCallback(
+    async ({ id, description, project_id, task_id }) => {
+      if (description.trim() === '') {
+        showToast({ message: t('rewrite.needsText'), isWarning: true });
+        return;
+      }
+      const newText = await runWithAccess(() =>
+        openPrompt('Rewrite', { text: description, projectId: project_id, taskId: task_id }),
+      );
+      if (newText === undefined) return;
+
+      const replacement = { entryId: id, expectedText: description, newText };
+      if (!isReplacementCurrent(store.getState().tables, replacement)) {
+        showToast({ message: t('rewrite.outdated'), isWarning: true });
+        return;
+      }
+      await applyChanges([buildDescriptionChange(replacement)], {
+        undoMessage: t('rewrite.applied', { count: 1 }),
+      });
+    },
+    [store, runWithAccess, openPrompt, applyChanges, showToast, t],
+  );
+}
