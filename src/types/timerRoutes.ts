@@ -1,3 +1,11 @@
-export type TimerRoutes = Record<never, never>;
+import type { PromptParams } from './prompt';
 
-export type TimerResults = Record<never, never>;
+export type TimerRoutes = {
+  Timer: undefined;
+  /** Asks when a timer that has run for more than 24 hours since `start` really ended. */
+  TimerEnd: PromptParams<{ start: number }>;
+};
+
+export type TimerResults = {
+  TimerEnd: { end: number };
+};
