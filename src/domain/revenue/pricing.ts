@@ -1,0 +1,75 @@
+import type { Project } from '../documents/project';
+import { getRateId, type Rate, type RateFields } from '../documents/rate';
+import type { TimeEntry } from '../documents/timeEntry';
+import type { Workspace } from '../documents/workspace';
+import { convertToExactAmount, convertToMinorUnits, type ExactAmount } from '../money/exactAmount';
+import { getRateAt } from './getRateAt';
+
+/** The documents that decide what time is worth. Both maps are by document id, without tombstones. */
+export interface Pricing {
+  workspace: Pick<Workspace, 'id' | 'currency'>;
+  projects: ReadonlyMap<string, Project>;
+  rates: ReadonlyMap<string, Rate>;
+}
+
+export interface ResolvedRate {
+  /** For one hour, in major units. */
+  amount: number;
+  source: 'project' | 'client' | 'none';
+}
+
+const EMPTY_RATE_FIELDS: RateFields = { hourly_rate: [], fixed_price: null };
+
+/** Returns the rate history and fixed price of `subjectId`, a client, project or user id. */
+export function getRateFields({ workspace, rates }: Pricing, subjectId: string | null): RateFields {
+  if (subjectId === null) return EMPTY_RATE_FIELDS;
+  return rates.get(getRateId(workspace.id, subjectId)) ?? EMPTY_RATE_FIELDS;
+}
+
+export function findPricedProject(pricing: Pricing, projectId: string | null): Project | undefined {
+  return projectId === null ? undefined : pricing.projects.get(projectId);
+}
+
+/** Returns the hourly rate of `projectId` at `timestamp`: its own, else its client's, else 0. */
+export function resolveRate(
+  pricing: Pricing,
+  projectId: string | null,
+  timestamp: number,
+): ResolvedRate {
+  const projectAmount = getRateAt(getRateFields(pricing, projectId).hourly_rate, timestamp);
+  if (projectAmount !== null) return { amount: projectAmount, source: 'project' };
+
+  const clientId = findPricedProject(pricing, projectId)?.client_id ?? null;
+  const clientAmount = getRateAt(getRateFields(pricing, clientId).hourly_rate, timestamp);
+  if (clientAmount !== null) return { amount: clientAmount, source: 'client' };
+  return { amount: 0, source: 'none' };
+}
+
+export function getFixedPrice(pricing: Pricing, projectId: string): ExactAmount {
+  const price = getRateFields(pricing, projectId).fixed_price ?? 0;
+  return convertToExactAmount(price, pricing.workspace.currency);
+}
+
+/** Returns the part of `price` that `durationMs` earns, out of a project's `lifetimeMs` of work. */
+export function getPriceShare(
+  price: ExactAmount,
+  durationMs: number,
+  lifetimeMs: number,
+): ExactAmount {
+  return lifetimeMs === 0 ? 0n : (price * BigInt(durationMs)) / BigInt(lifetimeMs);
+}
+
+/**
+ * Returns the hourly value of `durationMs` of `entry`, at the rate in force at its start. Breaks,
+ * non-billable entries and entries of a fixed-price project have none.
+ */
+export function getHourlyValue(
+  pricing: Pricing,
+  entry: Pick<TimeEntry, 'project_id' | 'start' | 'billable' | 'is_break'>,
+  durationMs: number,
+): ExactAmount {
+  const isFixedPrice = findPricedProject(pricing, entry.project_id)?.billing === 'fixed';
+  if (entry.is_break || !entry.billable || isFixedPrice) return 0n;
+  const { amount } = resolveRate(pricing, entry.project_id, entry.start);
+  return BigInt(convertToMinorUnits(amount, pricing.workspace.currency)) * BigInt(durationMs);
+}

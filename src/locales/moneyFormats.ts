@@ -1,0 +1,28 @@
+import { getLocales } from 'expo-localization';
+
+import { getCurrencyDigits } from '../domain/money/currencies';
+import { roundAmount, type ExactAmount } from '../domain/money/exactAmount';
+
+const [DEVICE_LOCALE] = getLocales();
+
+export const DECIMAL_SEPARATOR = DEVICE_LOCALE.decimalSeparator ?? '.';
+
+// Creating a NumberFormat is slow on Hermes, and lists format hundreds of amounts.
+const formatsByCurrency = new Map<string, Intl.NumberFormat>();
+
+function createCurrencyFormat(currency: string): Intl.NumberFormat {
+  const digitCount = getCurrencyDigits(currency);
+  return new Intl.NumberFormat(DEVICE_LOCALE.languageTag, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: digitCount,
+    maximumFractionDigits: digitCount,
+  });
+}
+
+/** `amount` is a calculated `ExactAmount`, which is rounded here, or a number of major units. */
+export function formatMoney(amount: ExactAmount | number, currency: string): string {
+  const format = formatsByCurrency.get(currency) ?? createCurrencyFormat(currency);
+  formatsByCurrency.set(currency, format);
+  return format.format(typeof amount === 'bigint' ? roundAmount(amount, currency) : amount);
+}
