@@ -104,8 +104,14 @@ service cloud.firestore {
       return value == null || isId(value);
     }
 
+    // The app's limits count an emoji as one character, and size() counts it as two.
+    function countCodePoints(text) {
+      return text.replace('[\\x{10000}-\\x{10FFFF}]', '_').size();
+    }
+
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string && value.size() >= minLength
+        && (value.size() <= maxLength || countCodePoints(value) <= maxLength);
     }
 
     function isNumber(value, minValue, maxValue) {

@@ -13,7 +13,7 @@ describe('field validation', () => {
     ['timeEntries', 'exactly 1 minute', { start: 0, end: 60_000 }],
     ['timeEntries', 'exactly 24 hours', { start: 0, end: 86_400_000 }],
     ['timeEntries', '2,000 accented characters', { description: 'ü'.repeat(2000) }],
-    ['timeEntries', '1,000 emoji', { description: '😀'.repeat(1000) }],
+    ['timeEntries', '2,000 emoji', { description: '😀'.repeat(2000) }],
     ['timeEntries', 'a tombstone', { deleted_at: 5 }],
     ['clients', 'a name of 80 characters', { name: 'a'.repeat(80) }],
     ['clients', 'a billed date', { billed_through: '2027-01-31' }],
