@@ -1,6 +1,7 @@
 /** The tiers in ascending order; each includes everything below it. */
 export const PLANS = ['free', 'solo_plus', 'solo_pro', 'team'] as const;
 export type Plan = (typeof PLANS)[number];
+export type PaidPlan = Exclude<Plan, 'free'>;
 
 const PLUS_FEATURES = [
   'unlimitedClients',
@@ -31,4 +32,13 @@ export function hasFeature(plan: Plan, feature: PaidFeature): boolean {
 /** Returns the lowest plan that includes `feature`. */
 export function getRequiredPlan(feature: PaidFeature): Plan {
   return PLANS.find((plan) => hasFeature(plan, feature)) ?? 'team';
+}
+
+/** Returns whether `plan` is `tier` or a higher one. */
+export function includesTier(plan: Plan, tier: Plan): boolean {
+  return PLANS.indexOf(plan) >= PLANS.indexOf(tier);
+}
+
+export function getHigherPlan(first: Plan, second: Plan): Plan {
+  return includesTier(first, second) ? first : second;
 }
