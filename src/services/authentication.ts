@@ -19,6 +19,11 @@ export interface Authentication {
   subscribe(listener: (user: SessionUser | null) => void): () => void;
   signUp(email: string, password: string): Promise<AuthResult>;
   signIn(email: string, password: string): Promise<AuthResult>;
+  /** `token` is a custom token from `verifyMagicCode`. */
+  signInWithToken(token: string): Promise<AuthResult>;
+  /** Succeeds whether or not `email` has an account. */
   sendPasswordReset(email: string): Promise<AuthResult>;
+  /** The last known value for the signed-in user; it needs no connection. */
+  isEmailVerified(): Promise<boolean>;
   signOut(): Promise<void>;
 }

@@ -3,6 +3,7 @@ import {
   createUserWithEmailAndPassword,
   onAuthStateChanged,
   sendPasswordResetEmail,
+  signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
   type Auth,
@@ -43,7 +44,16 @@ export function createFirebaseAuthentication(auth: Auth): Authentication {
     signUp: (email, password) =>
       settleRequest(createUserWithEmailAndPassword(auth, email, password)),
     signIn: (email, password) => settleRequest(signInWithEmailAndPassword(auth, email, password)),
-    sendPasswordReset: (email) => settleRequest(sendPasswordResetEmail(auth, email)),
+    signInWithToken: (token) => settleRequest(signInWithCustomToken(auth, token)),
+    async sendPasswordReset(email) {
+      const result = await settleRequest(sendPasswordResetEmail(auth, email));
+      const isUnknownAddress = result.status === 'failed' && result.reason === 'wrongCredentials';
+      return isUnknownAddress ? { status: 'ok' } : result;
+    },
+    async isEmailVerified() {
+      await auth.authStateReady();
+      return auth.currentUser?.emailVerified ?? false;
+    },
     signOut: () => signOut(auth),
   };
 }

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getAuthFailureMessage } from '../../components/Account/authFailureMessage';
+import { CredentialFields } from '../../components/Account/CredentialFields';
+import { SignedOutLayout } from '../../components/Account/SignedOutLayout';
+import { SubmitButton } from '../../components/Account/SubmitButton';
+import { useAccountForm } from '../../components/Account/useAccountForm';
+import { Button } from '../../components/UI/Button';
+import { ScreenLayout } from '../../components/UI/ScreenLayout';
+import { Typography } from '../../components/UI/Typography';
+import { signInFormSchema } from '../../domain/accounts/credentials';
+import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme/tokens';
+import type { SignedOutScreenProps } from '../../types/accountRoutes';
+
+export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const form = useAccountForm({
+    schema: signInFormSchema,
+    initialValues: { email: '', password: '' },
+    sendRequest: ({ email, password }) => auth.signIn(email, password).then(getAuthFailureMessage),
+  });
+  const params = { email: form.values.email };
+
+  return (
+    <ScreenLayout>
+      <SignedOutLayout title={t('common.appName')} message={t('signIn.tagline')}>
+        <CredentialFields
+          emailProps={form.getInputProps('email')}
+          passwordProps={form.getInputProps('password')}
+          onSubmit={form.submitForm}
+        />
+        <Button
+          variant="text"
+          isCompact
+          label={t('signIn.forgotPassword')}
+          onPress={() => navigation.navigate('PasswordReset', params)}
+          style={styles.forgotPassword}
+        />
+        <SubmitButton label={t('signIn.submit')} form={form} />
+        <Button
+          variant="secondary"
+          icon="mail-outline"
+          label={t('signIn.useCode')}
+          onPress={() => navigation.navigate('CodeSignIn', params)}
+        />
+        <View style={styles.signUpRow}>
+          <Typography color="textSecondary">{t('signIn.noAccount')}</Typography>
+          <Button
+            variant="text"
+            isCompact
+            label={t('signIn.createAccount')}
+            onPress={() => navigation.navigate('SignUp', params)}
+            style={styles.signUp}
+          />
+        </View>
+      </SignedOutLayout>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -SPACING.sm, paddingHorizontal: 0 },
+  signUpRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+  },
+  signUp: { paddingHorizontal: 0 },
+});
