@@ -8,7 +8,8 @@ export interface ReportParams {
 }
 
 export type MainTabRoutes = {
-  Timeline: { date?: string } | undefined;
+  /** Without `date` the timeline follows today. */
+  Timeline: { date?: string; view?: 'day' | 'week' } | undefined;
   Agenda: undefined;
   Projects: undefined;
   Reports: ReportParams | undefined;
