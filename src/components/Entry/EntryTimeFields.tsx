@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  getEndDayOffset,
+  moveRangeTo,
+  setRangeEnd,
+  setRangeStart,
+} from '../../domain/entries/editTimes';
+import {
+  getDurationValues,
+  getTimeValues,
+  type EntryFormValues,
+} from '../../domain/entries/entryForm';
+import { DateTimeField } from '../UI/DateTimeField';
+import { TextField } from '../UI/TextField';
+import { formatDurationWithUnits } from './entryText';
+import { useFieldRowStyles } from './useFieldRowStyles';
+
+interface EntryTimeFieldsProps {
+  values: EntryFormValues;
+  errors: { end?: string; durationText?: string };
+  onChange: (values: Partial<EntryFormValues>) => void;
+}
+
+export function EntryTimeFields({ values, errors, onChange }: EntryTimeFieldsProps) {
+  const { t } = useTranslation();
+  const styles = useFieldRowStyles();
+  const [wasDurationTyped, setWasDurationTyped] = useState(false);
+  const dayOffset = getEndDayOffset(values);
+
+  function handleDurationChange(text: string) {
+    setWasDurationTyped(true);
+    onChange(getDurationValues(values, text));
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <DateTimeField
+          mode="time"
+          label={t('entry.start')}
+          value={values.start}
+          onChange={(start) => onChange(getTimeValues(setRangeStart(values, start)))}
+          containerStyle={styles.field}
+        />
+        <DateTimeField
+          mode="time"
+          label={t('entry.end')}
+          value={values.end}
+          error={errors.end}
+          hint={dayOffset > 0 ? t('entry.dayOffset', { count: dayOffset }) : undefined}
+          onChange={(end) => onChange(getTimeValues(setRangeEnd(values, end)))}
+          containerStyle={styles.field}
+        />
+      </View>
+      <View style={styles.row}>
+        <DateTimeField
+          mode="date"
+          label={t('entry.date')}
+          value={values.start}
+          onChange={(start) => onChange(getTimeValues(moveRangeTo(values, start)))}
+          containerStyle={styles.dateField}
+        />
+        <TextField
+          label={t('entry.durationLabel')}
+          value={values.durationText}
+          error={errors.durationText}
+          hint={wasDurationTyped ? formatDurationWithUnits(values.end - values.start) : undefined}
+          keyboardType="numbers-and-punctuation"
+          returnKeyType="done"
+          autoCapitalize="none"
+          autoCorrect={false}
+          selectTextOnFocus
+          onChangeText={handleDurationChange}
+          containerStyle={styles.field}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { useFormik } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Change } from '../../domain/changes/change';
+import { DEFAULT_PROJECT_FIELDS, projectFieldsSchema } from '../../domain/documents/project';
+import { useApplyChanges } from '../../hooks/useApplyChanges';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useServices } from '../../hooks/useServices';
+import { getFieldErrors } from '../../locales/validationMessages';
+import { pickProjectColor } from '../../theme/projectColors';
+import { Button } from '../UI/Button';
+import { Notice } from '../UI/Notice';
+import { Sheet } from '../UI/Sheet';
+import { TextField } from '../UI/TextField';
+
+const formSchema = projectFieldsSchema.pick({ name: true });
+
+interface QuickProjectFormProps {
+  initialName: string;
+  onPick: (projectId: string) => void;
+  onCancel: () => void;
+}
+
+/** Creates a project without a client from a name alone, or offers the one that has that name. */
+export function QuickProjectForm({ initialName, onPick, onCancel }: QuickProjectFormProps) {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  const applyChanges = useApplyChanges();
+  const projects = useAppStore((state) => state.tables.projects.list());
+  const [newProjectId] = useState(createId);
+  const form = useFormik({
+    initialValues: { name: initialName },
+    validate: (values) => getFieldErrors(formSchema, values),
+    onSubmit: handleSubmit,
+  });
+  const allowClose = useDiscardGuard(form.dirty);
+  const { name } = form.values;
+  const duplicate = projects.find(
+    (project) =>
+      project.id !== newProjectId &&
+      project.client_id === null &&
+      project.name.toLowerCase() === name.trim().toLowerCase(),
+  );
+
+  function buildChange(): Change {
+    if (duplicate) {
+      const status = duplicate.status === 'archived' ? 'active' : duplicate.status;
+      return { type: 'update', collection: 'projects', id: duplicate.id, fields: { status } };
+    }
+    const color = pickProjectColor(projects.map((project) => project.color));
+    const fields = { ...DEFAULT_PROJECT_FIELDS, name, color };
+    return { type: 'create', collection: 'projects', id: newProjectId, fields };
+  }
+
+  async function handleSubmit(): Promise<void> {
+    const change = buildChange();
+    if (!(await applyChanges([change]))) return;
+    allowClose();
+    onPick(change.id);
+  }
+
+  const duplicateKind = duplicate?.status === 'archived' ? 'archived' : 'active';
+  return (
+    <Sheet
+      title={t('projectPicker.newProject')}
+      onClose={onCancel}
+      footer={
+        <Button
+          label={t(
+            duplicate ? `projectPicker.duplicate.${duplicateKind}.action` : 'projectPicker.create',
+          )}
+          isDisabled={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
+    >
+      <TextField
+        label={t('projectPicker.name')}
+        hint={t('projectPicker.nameHint')}
+        value={name}
+        error={form.errors.name}
+        autoFocus
+        returnKeyType="done"
+        onChangeText={form.handleChange('name')}
+        onSubmitEditing={form.submitForm}
+      />
+      {duplicate && (
+        <Notice
+          tone="info"
+          message={t(`projectPicker.duplicate.${duplicateKind}.message`, { name: duplicate.name })}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { MS_PER_SECOND } from '../../domain/time/units';
+import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
+import { useClockValue } from '../../hooks/useClock';
+import { usePrompt } from '../../hooks/usePrompt';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
+import { useTimerActions } from '../../hooks/useTimerActions';
+import { selectRunningEntry } from '../../store/selectors';
+import { recordInteraction, resetInactivity, selectIdleSchedule } from '../../store/timerActivity';
+
+/** Opens the inactivity prompt when it is due for the timer `entryId`, and applies the answer. */
+export function useInactivityPrompt(entryId: string): void {
+  const store = useAppStoreApi();
+  const container = useRequiredContext(
+    NavigationContainerRefContext,
+    'NavigationContainerRefContext',
+  );
+  const openPrompt = usePrompt();
+  const { stopTimer, continueEntry } = useTimerActions();
+  const promptAt = useAppStore((state) => selectIdleSchedule(state)?.promptAt ?? Infinity);
+  const isDue = useClockValue(MS_PER_SECOND, (now) => now >= promptAt);
+
+  // A screen reader activates controls without touches, so navigation counts as interaction too.
+  useEffect(
+    () => container.addListener('state', () => recordInteraction(store)),
+    [container, store],
+  );
+
+  useEffect(() => {
+    async function askAboutIdleTime() {
+      const answer = await openPrompt('Inactivity', { entryId });
+      const entry = selectRunningEntry(store.getState());
+      const schedule = selectIdleSchedule(store.getState());
+      if (entry?.id !== entryId || !schedule) return;
+
+      resetInactivity(store, entryId);
+      if (answer === undefined || answer === 'keep') return;
+      const isStopped = await stopTimer(schedule.idleStart);
+      if (isStopped && answer === 'discardAndContinue') await continueEntry(entry);
+    }
+
+    if (!isDue) return undefined;
+    // At launch this effect runs before the navigator accepts actions.
+    const timer = setTimeout(askAboutIdleTime);
+    return () => clearTimeout(timer);
+  }, [isDue, entryId, store, openPrompt, stopTimer, continueEntry]);
+}
