@@ -1,5 +1,11 @@
 import type { Change } from '../changes/change';
-import { DEFAULT_PROJECT_FIELDS, type ProjectFields } from '../documents/project';
+import type { ChangeContext } from '../changes/changeContext';
+import { DEFAULT_PROJECT_FIELDS, type Project, type ProjectFields } from '../documents/project';
+import type { TimeEntry } from '../documents/timeEntry';
+import { getProjectAssignmentFields } from '../entries/entryFields';
+import { buildRateDeletion } from '../rates/rateChanges';
+import { selectPricing } from '../revenue/selectPricing';
+import { buildTodoDeletion } from '../todos/todoChanges';
 
 export function buildProjectCreation(
   id: string,
@@ -11,4 +17,24 @@ export function buildProjectCreation(
     id,
     fields: { ...DEFAULT_PROJECT_FIELDS, ...fields },
   };
+}
+
+export function buildProjectUpdate(id: string, fields: Partial<ProjectFields>): Change {
+  return { type: 'update', collection: 'projects', id, fields };
+}
+
+/** Deletes the project `id` with its todos and rates. It is refused while the project has entries. */
+export function buildProjectDeletion(id: string, context: ChangeContext): Change[] {
+  const todos = context.tables.todos.list().filter((todo) => todo.project_id === id);
+  return [
+    ...todos.map((todo) => buildTodoDeletion(todo.id)),
+    ...buildRateDeletion(selectPricing(context), id),
+    { type: 'delete', collection: 'projects', id },
+  ];
+}
+
+/** Moves `entries` to `target`, or to no project when it is null. */
+export function buildEntriesMove(entries: readonly TimeEntry[], target: Project | null): Change[] {
+  const fields = getProjectAssignmentFields(target);
+  return entries.map(({ id }) => ({ type: 'update', collection: 'timeEntries', id, fields }));
 }

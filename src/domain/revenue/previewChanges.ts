@@ -1,0 +1,90 @@
+import { buildEdits } from '../changes/buildEdits';
+import type { Change, DocumentEdit } from '../changes/change';
+import type { ChangeContext } from '../changes/changeContext';
+import { listAfterEdits } from '../changes/listAfterEdits';
+import { getRateId } from '../documents/rate';
+import type { TimeEntry } from '../documents/timeEntry';
+import type { ExactAmount } from '../money/exactAmount';
+import { listProjectEntries } from '../projects/projectEntries';
+import { ALL_TIME, aggregateEntries } from './aggregateEntries';
+import type { Pricing } from './pricing';
+import { getProjectFigures } from './projectFigures';
+import { selectPricing } from './selectPricing';
+import { EMPTY_TOTALS } from './totals';
+
+export interface AmountPreview {
+  before: ExactAmount;
+  after: ExactAmount;
+}
+
+/** Changes that would be refused alter nothing, so they have no edits. */
+function listEdits(changes: readonly Change[], context: ChangeContext): DocumentEdit[] {
+  const result = buildEdits(changes, context);
+  return result.status === 'ok' ? result.edits : [];
+}
+
+function indexById<T extends { id: string }>(documents: readonly T[]): Map<string, T> {
+  return new Map(documents.map((document) => [document.id, document]));
+}
+
+function getPricingAfter(edits: DocumentEdit[], { workspace, tables }: ChangeContext): Pricing {
+  return {
+    workspace,
+    projects: indexById(listAfterEdits('projects', tables.projects.list(), edits)),
+    rates: indexById(listAfterEdits('rates', tables.rates.list(), edits)),
+  };
+}
+
+function listAffectedProjectIds(edits: DocumentEdit[], context: ChangeContext): string[] {
+  const affectedIds = new Set(
+    edits.flatMap(({ collection, before, after }) =>
+      collection === 'timeEntries' ? [before?.project_id, after.project_id] : [after.id],
+    ),
+  );
+  const hasEditedRate = (subjectId: string | null) =>
+    subjectId !== null && affectedIds.has(getRateId(context.workspace.id, subjectId));
+  return context.tables.projects
+    .list()
+    .filter(
+      ({ id, client_id }) => affectedIds.has(id) || hasEditedRate(id) || hasEditedRate(client_id),
+    )
+    .map((project) => project.id);
+}
+
+function sumRevenue(entries: TimeEntry[], pricing: Pricing, projectIds: string[]): ExactAmount {
+  const { byProject } = aggregateEntries(entries, pricing, { periods: [ALL_TIME] });
+  let revenue = 0n;
+  for (const projectId of projectIds) {
+    const project = pricing.projects.get(projectId);
+    const totals = byProject.get(projectId)?.total ?? EMPTY_TOTALS;
+    if (project) revenue += getProjectFigures(pricing, project, totals).revenue;
+  }
+  return revenue;
+}
+
+/** Returns the whole-life revenue of the projects that `changes` affect, without applying them. */
+export function previewRevenue(changes: readonly Change[], context: ChangeContext): AmountPreview {
+  const edits = listEdits(changes, context);
+  const projectIds = listAffectedProjectIds(edits, context);
+  const entries = listProjectEntries(context.tables, projectIds);
+  const entriesAfter = listAfterEdits('timeEntries', entries, edits);
+  return {
+    before: sumRevenue(entries, selectPricing(context), projectIds),
+    after: sumRevenue(entriesAfter, getPricingAfter(edits, context), projectIds),
+  };
+}
+
+/** Returns the cost of all the work of `userId`, without applying the rate `changes`. */
+export function previewCost(
+  changes: readonly Change[],
+  context: ChangeContext,
+  userId: string,
+): AmountPreview {
+  const entries = context.tables.timeEntries.list();
+  const sumCost = (pricing: Pricing) =>
+    aggregateEntries(entries, pricing, { periods: [ALL_TIME], userId }).total.cost;
+  return {
+    before: sumCost(selectPricing(context)),
+    after: sumCost(getPricingAfter(listEdits(changes, context), context)),
+  };
+}
