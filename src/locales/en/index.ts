@@ -3,6 +3,7 @@ import browser from './browser.json';
 import calendars from './calendars.json';
 import common from './common.json';
 import csv from './csv.json';
+import currencies from './currencies.json';
 import dashboards from './dashboards.json';
 import entries from './entries.json';
 import plans from './plans.json';
@@ -21,6 +22,7 @@ export const en = {
   ...calendars,
   ...common,
   ...csv,
+  ...currencies,
   ...dashboards,
   ...entries,
   ...plans,
