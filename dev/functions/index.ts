@@ -1,7 +1,13 @@
 import { initializeApp } from 'firebase-admin/app';
 
 import { createFunctions } from '../../functions/src/createFunctions';
+import { createSmtpMailer } from '../../functions/src/mail/mailer';
+import { fakeReceiptVerifier } from '../fakeReceipts';
+import { LOCAL_MAIL_SETTINGS } from '../mailSettings';
 
 initializeApp();
 
-module.exports = createFunctions({});
+module.exports = createFunctions({
+  mailer: createSmtpMailer(LOCAL_MAIL_SETTINGS),
+  receiptVerifier: fakeReceiptVerifier,
+});

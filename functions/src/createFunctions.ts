@@ -1,11 +1,24 @@
+import { deleteAccount } from './accounts/deleteAccount';
+import { createIssueMagicCode } from './accounts/issueMagicCode';
+import { verifyMagicCode } from './accounts/verifyMagicCode';
+import { createBillingFunctions } from './billing/createBillingFunctions';
+import type { ReceiptVerifier } from './billing/receiptVerifier';
+import type { Mailer } from './mail/mailer';
 import { ensureWorkspace } from './workspaces/ensureWorkspace';
 
 /** Everything that differs between production, development and tests. */
-export type FunctionDependencies = object;
+export interface FunctionDependencies {
+  mailer: Mailer;
+  receiptVerifier: ReceiptVerifier;
+}
 
 /** Returns the Cloud Functions by their deployed names. */
-export function createFunctions(_dependencies: FunctionDependencies) {
+export function createFunctions(dependencies: FunctionDependencies) {
   return {
     ensureWorkspace,
+    issueMagicCode: createIssueMagicCode(dependencies.mailer),
+    verifyMagicCode,
+    deleteAccount,
+    ...createBillingFunctions(dependencies.receiptVerifier),
   };
 }

@@ -1,17 +1,25 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { DELETE_ACCOUNT, type AccountDeletion } from '../domain/callables/accounts';
+import type { CallResult } from '../domain/callables/callable';
 import { ENSURE_WORKSPACE, type Membership } from '../domain/callables/ensureWorkspace';
+import { MS_PER_MINUTE } from '../domain/time/units';
 import type { SessionUser } from '../services/authentication';
 import { createSerialQueue } from '../services/serialQueue';
 import type { Services } from '../services/services';
+import { createErasableStorage } from '../services/storage/erasableStorage';
+import { getUserKeyPrefix } from '../services/storage/keyValueStorage';
 import { createSessionCache } from '../services/storage/sessionCache';
 import type { AppStore } from './appState';
 import { createAppStore } from './createAppStore';
 
+/** Deleting years of entries takes longer than an ordinary request. */
+const DELETION_TIMEOUT_MS = MS_PER_MINUTE;
+
 export type Session =
   | { status: 'launching' }
-  | { status: 'signedOut' }
+  | { status: 'signedOut'; isAccountDeleted?: boolean }
   | { status: 'opening' | 'failed'; user: SessionUser }
   | { status: 'ready'; user: SessionUser; appStore: AppStore };
 
@@ -24,6 +32,8 @@ export interface SessionState {
   switchWorkspace(membership: Membership): Promise<boolean>;
   /** Resolves to false, and changes nothing, while edits cannot be saved on the device. */
   signOut(): Promise<boolean>;
+  /** Erases the user's data from this device and signs out, once the server has deleted the account. */
+  deleteAccount(): Promise<CallResult<AccountDeletion>>;
 }
 
 export type SessionStore = StoreApi<SessionState>;
@@ -32,7 +42,8 @@ export function createSessionStore(
   services: Services,
   getWorkspaceDefaults: () => z.input<typeof ENSURE_WORKSPACE.request>,
 ): SessionStore {
-  const cache = createSessionCache(services.storage);
+  const storage = createErasableStorage(services.storage);
+  const cache = createSessionCache(storage);
   const enqueue = createSerialQueue();
 
   async function fetchPersonalMembership(): Promise<Membership> {
@@ -45,17 +56,20 @@ export function createSessionStore(
   /** Opens the last used workspace, or the personal one when the device no longer stores that. */
   async function openLastWorkspace(user: SessionUser): Promise<AppStore> {
     const openPersonalWorkspace = () =>
-      createAppStore(services, {
-        user,
-        workspaceId: user.id,
-        fetchMembership: fetchPersonalMembership,
-      });
+      createAppStore(
+        { storage },
+        {
+          user,
+          workspaceId: user.id,
+          fetchMembership: fetchPersonalMembership,
+        },
+      );
     const workspaceId = (await cache.readWorkspaceId(user.id)) ?? user.id;
     if (workspaceId === user.id) return openPersonalWorkspace();
 
     const fetchMembership = () =>
       Promise.reject(new Error(`Workspace ${workspaceId} is not stored`));
-    return createAppStore(services, { user, workspaceId, fetchMembership }).catch(
+    return createAppStore({ storage }, { user, workspaceId, fetchMembership }).catch(
       openPersonalWorkspace,
     );
   }
@@ -78,10 +92,21 @@ export function createSessionStore(
     async function handleUserChange(user: SessionUser | null): Promise<void> {
       const { session } = get();
       if ('user' in session && session.user.id === user?.id) return;
+      if (session.status === 'signedOut' && !user) return;
       await flushStorage();
       await cache.writeUser(user);
       if (user) await openSession(user);
       else set({ session: { status: 'signedOut' } });
+    }
+
+    async function eraseAccount(user: SessionUser): Promise<void> {
+      try {
+        await storage.erasePrefix(getUserKeyPrefix(user.id));
+      } finally {
+        await cache.writeUser(null);
+        await services.auth.signOut();
+        set({ session: { status: 'signedOut', isAccountDeleted: true } });
+      }
     }
 
     return {
@@ -106,11 +131,14 @@ export function createSessionStore(
           const workspaceId = membership.workspace.id;
           if (workspaceId === session.appStore.getState().workspace.id) return true;
 
-          const appStore = await createAppStore(services, {
-            user,
-            workspaceId,
-            fetchMembership: async () => membership,
-          });
+          const appStore = await createAppStore(
+            { storage },
+            {
+              user,
+              workspaceId,
+              fetchMembership: async () => membership,
+            },
+          );
           await cache.writeWorkspaceId(user.id, workspaceId);
           set({ session: { status: 'ready', user, appStore } });
           return true;
@@ -119,6 +147,19 @@ export function createSessionStore(
         if (!(await flushStorage())) return false;
         await services.auth.signOut();
         return true;
+      },
+      async deleteAccount() {
+        const { session } = get();
+        if (!('user' in session)) return { status: 'failed', reason: 'unauthenticated' };
+        const result = await services.callFunction(
+          DELETE_ACCOUNT,
+          {},
+          { timeoutMs: DELETION_TIMEOUT_MS },
+        );
+        if (result.status === 'ok' && result.data.status === 'deleted') {
+          await enqueue(() => eraseAccount(session.user));
+        }
+        return result;
       },
     };
   });

@@ -1,35 +1,21 @@
-import { onCall, type CallableRequest } from 'firebase-functions/https';
+import type { DecodedIdToken } from 'firebase-admin/auth';
+import { onCall } from 'firebase-functions/https';
 import type { z } from 'zod';
 
 import type { CallableContract } from '../../../src/domain/callables/callable';
-import { MS_PER_SECOND } from '../../../src/domain/time/units';
 import { authorizeMember, type AccessRequirement, type WorkspaceAccess } from './authorization';
+import { requireCaller, type Caller } from './callers';
 import { createFailure } from './failures';
-
-export interface Caller {
-  id: string;
-  email: string;
-  signedInAt: number;
-}
 
 type Handler<Request extends z.ZodType, Response extends z.ZodType, Context> = (
   input: z.output<Request>,
   context: Context,
 ) => Promise<z.input<Response>>;
 
-function readCaller({ auth }: CallableRequest): Caller | null {
-  if (!auth) return null;
-  return {
-    id: auth.uid,
-    email: auth.token.email ?? '',
-    signedInAt: auth.token.auth_time * MS_PER_SECOND,
-  };
-}
-
 /** A callable that needs no sign-in. Its input is validated against `contract.request`. */
 export function createPublicCallable<Request extends z.ZodType, Response extends z.ZodType>(
   contract: CallableContract<Request, Response>,
-  handler: Handler<Request, Response, { caller: Caller | null }>,
+  handler: Handler<Request, Response, { idToken: DecodedIdToken | undefined }>,
 ) {
   return onCall((request) => {
     const input = contract.request.safeParse(request.data);
@@ -40,20 +26,18 @@ export function createPublicCallable<Request extends z.ZodType, Response extends
         `${contract.name} received invalid fields: ${paths.join(', ')}`,
       );
     }
-    return handler(input.data, { caller: readCaller(request) });
+    return handler(input.data, { idToken: request.auth?.token });
   });
 }
 
-/** A callable for any signed-in user. */
+/** A callable for any signed-in user whose token has not been revoked. */
 export function createUserCallable<Request extends z.ZodType, Response extends z.ZodType>(
   contract: CallableContract<Request, Response>,
   handler: Handler<Request, Response, { caller: Caller }>,
 ) {
-  return createPublicCallable(contract, (input, { caller }) => {
-    if (!caller)
-      throw createFailure('unauthenticated', `${contract.name} requires a signed-in user`);
-    return handler(input, { caller });
-  });
+  return createPublicCallable(contract, async (input, { idToken }) =>
+    handler(input, { caller: await requireCaller(idToken) }),
+  );
 }
 
 /** A callable for active members of the input's `workspaceId` who meet `requirement`. */

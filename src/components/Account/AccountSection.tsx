@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useChoice';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
@@ -17,6 +18,7 @@ export function AccountSection() {
   const { auth } = useServices();
   const { signOut } = useSession();
   const email = useAppStore((state) => state.user.email);
+  const navigation = useRootNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
 
@@ -50,6 +52,12 @@ export function AccountSection() {
         title={t('session.signOut')}
         trailing={null}
         onPress={handleSignOut}
+      />
+      <ListRow
+        icon="trash-outline"
+        title={t('deleteAccount.action')}
+        isDestructive
+        onPress={() => navigation.navigate('DeleteAccount')}
       />
     </View>
   );

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { SIGN_IN_CODE_LIMITS } from '../../domain/accounts/credentials';
-import { Button } from '../UI/Button';
-import { Notice } from '../UI/Notice';
 import { TextField } from '../UI/TextField';
 import { Typography } from '../UI/Typography';
 import { SubmitButton } from './SubmitButton';
@@ -51,16 +49,10 @@ export function CodeForm({ email, submitLabel, onSignedIn }: CodeFormProps) {
         onSubmitEditing={form.submitForm}
       />
       <SubmitButton label={submitLabel} form={form} />
-      {resendForm.failureMessage ? (
-        <Notice tone="danger" message={resendForm.failureMessage} />
-      ) : null}
-      <Button
+      <SubmitButton
         variant="text"
-        isCompact
         label={t('signInCode.resend')}
-        isDisabled={form.isSubmitting}
-        isLoading={resendForm.isSubmitting}
-        onPress={handleResend}
+        form={{ ...resendForm, submitForm: handleResend }}
       />
     </>
   );

@@ -7,16 +7,19 @@ import { SignedOutLayout } from '../../components/Account/SignedOutLayout';
 import { SubmitButton } from '../../components/Account/SubmitButton';
 import { useAccountForm } from '../../components/Account/useAccountForm';
 import { Button } from '../../components/UI/Button';
+import { Notice } from '../../components/UI/Notice';
 import { ScreenLayout } from '../../components/UI/ScreenLayout';
 import { Typography } from '../../components/UI/Typography';
 import { signInFormSchema } from '../../domain/accounts/credentials';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 import { SPACING } from '../../theme/tokens';
 import type { SignedOutScreenProps } from '../../types/accountRoutes';
 
 export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const { auth } = useServices();
+  const { session } = useSession();
   const form = useAccountForm({
     schema: signInFormSchema,
     initialValues: { email: '', password: '' },
@@ -27,6 +30,9 @@ export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
   return (
     <ScreenLayout>
       <SignedOutLayout title={t('common.appName')} message={t('signIn.tagline')}>
+        {session.status === 'signedOut' && session.isAccountDeleted && (
+          <Notice message={t('deleteAccount.done')} />
+        )}
         <CredentialFields
           emailProps={form.getInputProps('email')}
           passwordProps={form.getInputProps('password')}
