@@ -1,35 +1,22 @@
-import { spawnSync } from 'node:child_process';
+import { z } from 'zod';
 
-// Usage: runWithEmulators.ts <emulator list> <command> [arguments]
+import { runCommand } from './support/commands';
+import {
+  EMULATOR_ENVIRONMENT,
+  EMULATOR_NAMES,
+  NO_MODEL_ENVIRONMENT,
+  runWithEmulators,
+} from './support/emulators';
+import { SetupError, runScript } from './support/runScript';
 
-const [emulatorList = '', ...commandArguments] = process.argv.slice(2);
-const command = commandArguments
-  .map((argument) => `'${argument.replaceAll("'", "'\\''")}'`)
-  .join(' ');
+const USAGE = `Usage: runWithEmulators.ts <${EMULATOR_NAMES.join(',')}> <command> [arguments]`;
 
-const { status } = spawnSync(
-  'firebase',
-  [
-    'emulators:exec',
-    '--config',
-    'firebase.dev.json',
-    '--project',
-    'demo-daystint',
-    '--only',
-    emulatorList,
-    '--log-verbosity',
-    'QUIET',
-    command,
-  ],
-  {
-    stdio: 'inherit',
-    env: {
-      ...process.env,
-      METADATA_SERVER_DETECTION: 'none',
-      NO_UPDATE_NOTIFIER: '1',
-      CI: 'true',
-      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-    },
-  },
-);
-process.exitCode = status ?? 1;
+void runScript(async () => {
+  const [emulatorList, command, ...commandArguments] = process.argv.slice(2);
+  const names = z.array(z.enum(EMULATOR_NAMES)).safeParse(emulatorList?.split(',')).data;
+  if (!names || !command) throw new SetupError(USAGE);
+
+  await runWithEmulators({ names, functionsEnvironment: NO_MODEL_ENVIRONMENT }, () =>
+    runCommand(command, commandArguments, EMULATOR_ENVIRONMENT),
+  );
+});

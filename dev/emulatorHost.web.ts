@@ -1,0 +1,3 @@
+export function getEmulatorHost(): string {
+  return window.location.hostname;
+}
