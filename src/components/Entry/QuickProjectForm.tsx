@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Change } from '../../domain/changes/change';
-import { DEFAULT_PROJECT_FIELDS, projectFieldsSchema } from '../../domain/documents/project';
+import { projectFieldsSchema } from '../../domain/documents/project';
+import { findProjectByName } from '../../domain/projects/findByName';
+import { buildProjectCreation } from '../../domain/projects/projectChanges';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -37,21 +39,16 @@ export function QuickProjectForm({ initialName, onPick, onCancel }: QuickProject
   });
   const allowClose = useDiscardGuard(form.dirty);
   const { name } = form.values;
-  const duplicate = projects.find(
-    (project) =>
-      project.id !== newProjectId &&
-      project.client_id === null &&
-      project.name.toLowerCase() === name.trim().toLowerCase(),
-  );
+  const otherProjects = projects.filter((project) => project.id !== newProjectId);
+  const duplicate = findProjectByName(otherProjects, name, null);
 
   function buildChange(): Change {
     if (duplicate) {
       const status = duplicate.status === 'archived' ? 'active' : duplicate.status;
       return { type: 'update', collection: 'projects', id: duplicate.id, fields: { status } };
     }
-    const color = pickProjectColor(projects.map((project) => project.color));
-    const fields = { ...DEFAULT_PROJECT_FIELDS, name, color };
-    return { type: 'create', collection: 'projects', id: newProjectId, fields };
+    const color = pickProjectColor(otherProjects.map((project) => project.color));
+    return buildProjectCreation(newProjectId, { name, color });
   }
 
   async function handleSubmit(): Promise<void> {

@@ -22,6 +22,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import { translator } from '../../locales/translator';
 import { getFieldErrors, getValidationMessage } from '../../locales/validationMessages';
+import { useOfferBreakCut } from '../Timeline/useOfferBreakCut';
 import { useDeleteEntries } from './useDeleteEntries';
 
 function validateValues({
@@ -47,6 +48,7 @@ export function useEntryForm(source: FinishedEntry | TimeRange) {
   const userId = useAppStore((state) => state.user.id);
   const applyChanges = useApplyChanges();
   const deleteEntries = useDeleteEntries();
+  const offerBreakCut = useOfferBreakCut();
   const closeRoute = useCloseRoute();
 
   const isSaved = 'id' in source;
@@ -65,6 +67,8 @@ export function useEntryForm(source: FinishedEntry | TimeRange) {
     if (!(await applyChanges([change], { undoMessage: t('entry.saved') }))) return;
     allowClose();
     closeRoute();
+    const isMoved = values.start !== initialValues.start || values.end !== initialValues.end;
+    if (values.is_break && (isMoved || !initialValues.is_break)) void offerBreakCut(entryId);
   }
 
   return {

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import { formatIsoDate } from '../time/days';
 import type { TimeRange } from '../time/ranges';
+import { MS_PER_MINUTE } from '../time/units';
 
 // How the editor's date and time pickers change the times of an entry, in the device's zone.
 
@@ -32,4 +33,10 @@ export function setRangeEnd({ start }: TimeRange, picked: number): TimeRange {
 /** Returns the number of calendar days from the date of `range.start` to that of `range.end`. */
 export function getEndDayOffset(range: TimeRange): number {
   return dayjs(formatIsoDate(range.end)).diff(formatIsoDate(range.start), 'day');
+}
+
+/** Returns the times that a new entry opens with: the half hour up to `now`, on a 5-minute mark. */
+export function getDefaultEntryRange(now: number): TimeRange {
+  const end = now - (now % (5 * MS_PER_MINUTE));
+  return { start: end - 30 * MS_PER_MINUTE, end };
 }

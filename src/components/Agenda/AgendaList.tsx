@@ -1,0 +1,68 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+
+import type { AgendaDay } from '../../domain/agenda/buildAgenda';
+import type { TimeEntry } from '../../domain/documents/timeEntry';
+import { AgendaDayHeading } from './AgendaDayHeading';
+import { AgendaRow } from './AgendaRow';
+import type { EntrySelection } from './useEntrySelection';
+
+/** An item without `entry` is the heading of `day`. */
+interface AgendaListItem {
+  day: AgendaDay;
+  entry?: TimeEntry;
+}
+
+interface AgendaListProps {
+  days: readonly AgendaDay[];
+  /** The list returns to its top when this changes. */
+  query: string;
+  selection: EntrySelection;
+  footer: ReactElement | null;
+  onEndReached: () => void;
+}
+
+const getItemKey = ({ day, entry }: AgendaListItem) => `${day.isoDate}/${entry?.id ?? ''}`;
+const getItemType = ({ entry }: AgendaListItem) => (entry ? 'entry' : 'heading');
+
+export function AgendaList({ days, query, selection, footer, onEndReached }: AgendaListProps) {
+  const listRef = useRef<FlashListRef<AgendaListItem>>(null);
+  const items = useMemo<AgendaListItem[]>(
+    () => days.flatMap((day) => [{ day }, ...day.entries.map((entry) => ({ day, entry }))]),
+    [days],
+  );
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  function renderItem({ item: { day, entry } }: { item: AgendaListItem }) {
+    if (!entry) return <AgendaDayHeading day={day} selection={selection} />;
+    return (
+      <AgendaRow
+        entry={entry}
+        dayStart={day.range.start}
+        dayEnd={day.range.end}
+        isSelected={selection.selectedIds?.has(entry.id)}
+        onToggle={selection.toggleEntries}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      // Otherwise a new timer would be inserted above the visible rows, out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

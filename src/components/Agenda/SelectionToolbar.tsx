@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { buildEntryUpdates, buildProjectAssignments } from '../../domain/agenda/bulkChanges';
+import type { Change } from '../../domain/changes/change';
+import type { TimeEntry } from '../../domain/documents/timeEntry';
+import { useApplyChanges } from '../../hooks/useApplyChanges';
+import { useChoice } from '../../hooks/useChoice';
+import { MAIN_ACTION_SIZE, SPACING } from '../../theme/tokens';
+import { defineStyles } from '../../theme/useTheme';
+import { useDeleteEntries } from '../Entry/useDeleteEntries';
+import { usePickProject } from '../Entry/usePickProject';
+import { useRewriteAll } from '../Rewrite/useRewriteAll';
+import { Icon, type IconName } from '../UI/Icon';
+import { Touchable } from '../UI/Touchable';
+import { Typography } from '../UI/Typography';
+
+interface SelectionToolbarProps {
+  entries: readonly TimeEntry[];
+  /** Called after an action has changed the entries. */
+  onDone: () => void;
+}
+
+export function SelectionToolbar({ entries, onDone }: SelectionToolbarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const applyChanges = useApplyChanges();
+  const askChoice = useChoice();
+  const pickProject = usePickProject();
+  const deleteEntries = useDeleteEntries();
+  const rewriteAll = useRewriteAll();
+  const count = entries.length;
+
+  async function updateEntries(changes: Change[]) {
+    if (await applyChanges(changes, { undoMessage: t('agenda.updated', { count }) })) onDone();
+  }
+
+  async function handleProject() {
+    const project = await pickProject();
+    if (project !== undefined) await updateEntries(buildProjectAssignments(entries, project));
+  }
+
+  async function handleBillable() {
+    const billable = await askChoice<boolean>({
+      title: t('agenda.billableTitle', { count }),
+      choices: [
+        { value: true, label: t('entry.billable') },
+        { value: false, label: t('entry.notBillable') },
+      ],
+    });
+    if (billable !== undefined) await updateEntries(buildEntryUpdates(entries, { billable }));
+  }
+
+  async function handleDelete() {
+    if (await deleteEntries(entries.map((entry) => entry.id))) onDone();
+  }
+
+  const actions: { label: string; icon: IconName; onPress: () => void }[] = [
+    { label: t('agenda.actions.project'), icon: 'folder-outline', onPress: handleProject },
+    { label: t('agenda.actions.billable'), icon: 'cash-outline', onPress: handleBillable },
+    {
+      label: t('agenda.actions.rewrite'),
+      icon: 'sparkles-outline',
+      onPress: () => rewriteAll(entries),
+    },
+    { label: t('common.delete'), icon: 'trash-outline', onPress: handleDelete },
+  ];
+  return (
+    <View role="toolbar" style={styles.toolbar}>
+      {actions.map(({ label, icon, onPress }) => (
+        <Touchable
+          key={icon}
+          aria-label={label}
+          disabled={count === 0}
+          onPress={onPress}
+          style={styles.action}
+        >
+          <Icon name={icon} size={20} color="onInverseSurface" />
+          <Typography
+            variant="label"
+            color="onInverseSurface"
+            maxFontSizeMultiplier={1.3}
+            isCentered
+          >
+            {label}
+          </Typography>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  toolbar: { flexDirection: 'row', backgroundColor: palette.inverseSurface },
+  action: {
+    flex: 1,
+    minHeight: MAIN_ACTION_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+    paddingVertical: SPACING.sm,
+  },
+}));

@@ -1,0 +1,80 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { DISABLED_OPACITY, SPACING } from '../../theme/tokens';
+import { defineStyles } from '../../theme/useTheme';
+import { Icon } from '../UI/Icon';
+import { Typography } from '../UI/Typography';
+
+/** The movement, in dp, after which a touch is a swipe if horizontal and a scroll if vertical. */
+const ACTIVATION_DISTANCE = 14;
+const DELETE_DISTANCE = 112;
+
+interface SwipeToDeleteProps {
+  entryId: string;
+  isEnabled: boolean;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+/** Calls `onDelete` when `children` are swiped far enough to the left and released. */
+export function SwipeToDelete({ entryId, isEnabled, onDelete, children }: SwipeToDeleteProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const offsetX = useSharedValue(0);
+
+  // The list reuses this view for other entries.
+  useLayoutEffect(() => offsetX.set(0), [entryId, offsetX]);
+
+  const swipe = Gesture.Pan()
+    .withTestId(`swipe-${entryId}`)
+    .enabled(isEnabled)
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate((event) => offsetX.set(Math.min(event.translationX, 0)))
+    .onEnd((event, isReleased) => {
+      if (isReleased && event.translationX <= -DELETE_DISTANCE) scheduleOnRN(onDelete);
+      offsetX.set(withTiming(0));
+    });
+
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const labelStyle = useAnimatedStyle(() => ({
+    opacity: offsetX.get() <= -DELETE_DISTANCE ? 1 : DISABLED_OPACITY,
+  }));
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} style={styles.container}>
+        <Animated.View style={rowStyle}>
+          {children}
+          <View aria-hidden style={styles.action}>
+            <Animated.View style={[styles.label, labelStyle]}>
+              <Icon name="trash-outline" size={20} color="dangerText" />
+              <Typography weight="medium" color="dangerText">
+                {t('common.delete')}
+              </Typography>
+            </Animated.View>
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  container: { overflow: 'hidden' },
+  action: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '100%',
+    width: '100%',
+    justifyContent: 'center',
+    backgroundColor: palette.dangerTint,
+  },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.lg },
+}));
