@@ -3,6 +3,7 @@ import type { Billing } from './billing';
 import type { CalendarAccess } from './calendars/calendarAccess';
 import type { CallFunction } from './callFunction';
 import type { Connectivity } from './connectivity';
+import type { NotificationScheduler } from './notifications/notificationScheduler';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 import type { RemoteDatabase } from './sync/remoteDatabase';
 
@@ -10,6 +11,7 @@ import type { RemoteDatabase } from './sync/remoteDatabase';
 export interface Services {
   storage: KeyValueStorage;
   connectivity: Connectivity;
+  notifications: NotificationScheduler;
   /** Returns a random UUID. */
   createId(): string;
   auth: Authentication;

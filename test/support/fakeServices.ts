@@ -8,6 +8,7 @@ import { createFakeAuthentication } from './fakeAuthentication';
 import { createFakeCalendarAccess } from './fakeCalendarAccess';
 import { createFakeDatabase } from './fakeDatabase';
 import { createFakeFunctions } from './fakeFunctions';
+import { FakeNotifications } from './fakeNotifications';
 import { FakeStorage } from './fakeStorage';
 
 export function createFakeConnectivity() {
@@ -31,6 +32,7 @@ export function createFakeServices(user: SessionUser | null = TEST_USER) {
   const services = {
     storage: new FakeStorage(),
     connectivity: createFakeConnectivity(),
+    notifications: new FakeNotifications(),
     createId: createSequentialId,
     auth: createFakeAuthentication(user),
     callFunction: functions.callFunction,

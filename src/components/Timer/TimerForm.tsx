@@ -15,6 +15,7 @@ import { IconButton } from '../UI/IconButton';
 import { Sheet } from '../UI/Sheet';
 import { DateAndTimeFields } from './DateAndTimeFields';
 import { ElapsedTime } from './ElapsedTime';
+import { ReminderOffer } from './ReminderOffer';
 import { useTimerDraft } from './useTimerDraft';
 
 interface TimerFormProps {
@@ -83,6 +84,7 @@ export function TimerForm({ entry }: TimerFormProps) {
         style={styles.clock}
       />
       <SyncErrorNotice syncError={entry.sync_error} />
+      <ReminderOffer />
       <EntryFields fields={draft} onChange={changeFields}>
         <DateAndTimeFields
           timeLabel={t('entry.start')}

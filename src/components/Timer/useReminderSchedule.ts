@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+
+import { listTimerReminders, type TimerReminder } from '../../domain/timer/reminders';
+import { useAppStore } from '../../hooks/useAppStore';
+import { usePreference } from '../../hooks/usePreference';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { formatClockTime } from '../../locales/dateFormats';
+import { selectRunningEntry } from '../../store/selectors';
+import { selectIdleSchedule } from '../../store/timerActivity';
+import { REMINDERS_PREFERENCE } from './useReminderSetting';
+
+/** Keeps the device's scheduled notifications equal to the running timer's reminders. */
+export function useReminderSchedule(): void {
+  const { t } = useTranslation();
+  const { notifications } = useServices();
+  const showToast = useToast();
+  const [isEnabled] = usePreference(REMINDERS_PREFERENCE);
+  const start = useAppStore((state) => selectRunningEntry(state)?.start);
+  const idleSchedule = useAppStore(useShallow(selectIdleSchedule));
+
+  useEffect(() => {
+    function scheduleReminders(reminders: readonly TimerReminder[]) {
+      const requests = reminders.map(({ kind, since, dueAt }) => ({
+        title: t(`timerReminders.${kind}.title`),
+        body: t(`timerReminders.${kind}.body`, { time: formatClockTime(since) }),
+        dueAt,
+      }));
+      notifications
+        .replaceAll(requests)
+        .catch(() => showToast({ message: t('timerReminders.failed'), isWarning: true }));
+    }
+
+    if (!isEnabled) return undefined;
+    scheduleReminders(
+      start === undefined ? [] : listTimerReminders(start, idleSchedule, Date.now()),
+    );
+    // Runs on sign-out, but not when the app is killed, so the reminders outlive the process.
+    return () => scheduleReminders([]);
+  }, [isEnabled, start, idleSchedule, notifications, showToast, t]);
+}
