@@ -23,6 +23,7 @@ export interface AppState {
   revision: number;
   /** The result of the latest `applyChanges`, for subscribers that react to local edits. */
   lastEdits: readonly DocumentEdit[];
+  /** False while history is read from the device, and during a first download from the cloud. */
   isHistoryLoaded: boolean;
   hasSaveFailure: boolean;
   unreadablePartitionCount: number;
@@ -41,6 +42,7 @@ export interface AppState {
   isRangeLoaded(range: TimeRange): boolean;
   loadRange(range: TimeRange): Promise<void>;
   loadHistory(): Promise<void>;
+  setHistoryDownloading(isDownloading: boolean): void;
   setPreference<T>(preference: Preference<T>, value: T): Promise<boolean>;
 }
 

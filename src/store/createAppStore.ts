@@ -33,6 +33,8 @@ export async function createAppStore(
   const tables = createDocumentTables();
   const preferenceStorage = createPreferenceStorage(storage, user.id);
   let unreadablePartitionCount = 0;
+  let isHistoryRead = false;
+  let isHistoryDownloading = false;
   // Null until the launch partitions are loaded.
   let store: AppStore | null = null;
 
@@ -44,6 +46,11 @@ export async function createAppStore(
       unreadablePartitionCount,
       ...otherState,
     }));
+  }
+
+  function publishHistoryStatus(): void {
+    const isHistoryLoaded = isHistoryRead && !isHistoryDownloading;
+    if (store?.getState().isHistoryLoaded !== isHistoryLoaded) store?.setState({ isHistoryLoaded });
   }
 
   const repository = new DocumentRepository(storage, getWorkspaceKeyPrefix(user.id, workspaceId), {
@@ -125,7 +132,12 @@ export async function createAppStore(
     loadRange: (range) => repository.loadRange(range),
     async loadHistory() {
       await repository.loadHistory();
-      if (!get().isHistoryLoaded) set({ isHistoryLoaded: true });
+      isHistoryRead = true;
+      publishHistoryStatus();
+    },
+    setHistoryDownloading(isDownloading) {
+      isHistoryDownloading = isDownloading;
+      publishHistoryStatus();
     },
     setPreference(preference, value) {
       set({ preferences: { ...get().preferences, [preference.key]: value } });

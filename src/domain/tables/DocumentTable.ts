@@ -1,51 +1,35 @@
-import { excludeTombstone } from '../documents/collections';
 import type { SyncFields } from '../documents/fields';
+import { DocumentMap } from './DocumentMap';
 
-/**
- * One collection in memory. The table is mutable, so that an edit costs the same at any size.
- * Documents are immutable, and `list` and `toMap` return the same object until the table changes.
- */
-export class DocumentTable<T extends SyncFields> {
-  private readonly documents = new Map<string, T>();
-  private cachedList: readonly T[] | null = null;
-  private cachedMap: ReadonlyMap<string, T> | null = null;
+/** One collection in memory, with an index of the documents that the server has not accepted. */
+export class DocumentTable<T extends SyncFields> extends DocumentMap<T> {
+  private readonly pendingDocuments = new Map<string, T>();
+  private readonly refusedDocuments = new Map<string, T>();
 
-  get(id: string | null): T | undefined {
-    return id === null ? undefined : excludeTombstone(this.documents.get(id));
+  /** Returns a live view of the documents that wait for upload, tombstones included. */
+  getPending(): ReadonlyMap<string, T> {
+    return this.pendingDocuments;
   }
 
-  getIncludingTombstone(id: string): T | undefined {
-    return this.documents.get(id);
+  /** Returns a live view of the documents that have a `sync_error`, tombstones included. */
+  getRefused(): ReadonlyMap<string, T> {
+    return this.refusedDocuments;
   }
 
-  list(): readonly T[] {
-    this.cachedList ??= this.listIncludingTombstones().filter(
-      (document) => document.deleted_at === null,
-    );
-    return this.cachedList;
+  override put(document: T): void {
+    super.put(document);
+    this.removeFromSyncIndex(document.id);
+    if (document.sync_error !== null) this.refusedDocuments.set(document.id, document);
+    else if (document.synced_at === null) this.pendingDocuments.set(document.id, document);
   }
 
-  listIncludingTombstones(): T[] {
-    return [...this.documents.values()];
+  override remove(id: string): void {
+    super.remove(id);
+    this.removeFromSyncIndex(id);
   }
 
-  toMap(): ReadonlyMap<string, T> {
-    this.cachedMap ??= new Map(this.list().map((document) => [document.id, document]));
-    return this.cachedMap;
-  }
-
-  put(document: T): void {
-    this.documents.set(document.id, document);
-    this.clearCaches();
-  }
-
-  remove(id: string): void {
-    this.documents.delete(id);
-    this.clearCaches();
-  }
-
-  private clearCaches(): void {
-    this.cachedList = null;
-    this.cachedMap = null;
+  private removeFromSyncIndex(id: string): void {
+    this.pendingDocuments.delete(id);
+    this.refusedDocuments.delete(id);
   }
 }

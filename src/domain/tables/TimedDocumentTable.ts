@@ -1,6 +1,7 @@
 import type { SyncFields } from '../documents/fields';
 import type { TimeRange } from '../time/ranges';
 import { getUtcWeekIndex } from '../time/utcWeeks';
+import { DocumentMap } from './DocumentMap';
 import { DocumentTable } from './DocumentTable';
 
 type TimedDocument = SyncFields & { start: number; end: number | null };
@@ -11,8 +12,8 @@ export function compareByStart(first: TimedDocument, second: TimedDocument): num
 
 /** A table of entries or events, indexed by the UTC week of `start`. */
 export class TimedDocumentTable<T extends TimedDocument> extends DocumentTable<T> {
-  private readonly finishedByWeek = new Map<number, DocumentTable<T>>();
-  private readonly running = new DocumentTable<T>();
+  private readonly finishedByWeek = new Map<number, DocumentMap<T>>();
+  private readonly running = new DocumentMap<T>();
   private maxDurationMs = 0;
 
   /** Returns the documents that overlap `range`, by start. A running timer has no upper bound. */
@@ -66,10 +67,10 @@ export class TimedDocumentTable<T extends TimedDocument> extends DocumentTable<T
     if (document) this.getBucket(document).remove(id);
   }
 
-  private getBucket(document: T): DocumentTable<T> {
+  private getBucket(document: T): DocumentMap<T> {
     if (document.end === null) return this.running;
     const weekIndex = getUtcWeekIndex(document.start);
-    const week = this.finishedByWeek.get(weekIndex) ?? new DocumentTable<T>();
+    const week = this.finishedByWeek.get(weekIndex) ?? new DocumentMap<T>();
     this.finishedByWeek.set(weekIndex, week);
     return week;
   }

@@ -1,0 +1,36 @@
+import type { DocumentRecord } from '../../domain/documents/collections';
+import { MAX_ENTRY_DURATION_MS } from '../../domain/documents/limits';
+import { findExtraTimers } from '../../domain/sync/findExtraTimers';
+import { mergeServerRecords } from '../../domain/sync/mergeVersions';
+import { buildStopChange } from '../../domain/timer/timerChanges';
+import type { SyncContext } from './syncContext';
+
+/** Leaves one running timer. Every device computes the same ends, so their writes agree. */
+export function stopExtraTimers({ replica, syncStore }: SyncContext): void {
+  const { tables, member, applyChanges } = replica.getState();
+  const timers = findExtraTimers(tables.timeEntries.listRunning(), member.user_id);
+  if (timers.length === 0) return;
+
+  const result = applyChanges(
+    timers.map(({ entry, nextStart }) => buildStopChange(entry, nextStart)),
+  );
+  const cappedIds = timers
+    .filter(({ entry, nextStart }) => nextStart - entry.start > MAX_ENTRY_DURATION_MS)
+    .map(({ entry }) => entry.id);
+  if (result.status === 'applied' && cappedIds.length > 0)
+    syncStore.setState((state) => ({ cappedEntryIds: [...state.cappedEntryIds, ...cappedIds] }));
+}
+
+/** Merges `serverRecords` into the replica. Resolves to whether the result is in device storage. */
+export function storeServerRecords(
+  context: SyncContext,
+  serverRecords: readonly DocumentRecord[],
+): Promise<boolean> {
+  const { tables, putDocuments, flushStorage } = context.replica.getState();
+  const records = mergeServerRecords(tables, serverRecords);
+  if (records.length === 0) return flushStorage();
+
+  const saveResult = putDocuments(records);
+  stopExtraTimers(context);
+  return saveResult;
+}
