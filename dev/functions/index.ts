@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createSmtpMailer } from '../../functions/src/mail/mailer';
+import { selectAiProvider } from '../ai/selectAiProvider';
 import { fakeReceiptVerifier } from '../fakeReceipts';
 import { LOCAL_MAIL_SETTINGS } from '../mailSettings';
 
@@ -10,4 +11,5 @@ initializeApp();
 module.exports = createFunctions({
   mailer: createSmtpMailer(LOCAL_MAIL_SETTINGS),
   receiptVerifier: fakeReceiptVerifier,
+  getAiProvider: () => selectAiProvider(process.env),
 });

@@ -1,15 +1,19 @@
 import { deleteAccount } from './accounts/deleteAccount';
 import { createIssueMagicCode } from './accounts/issueMagicCode';
 import { verifyMagicCode } from './accounts/verifyMagicCode';
+import type { AiProvider } from './ai/aiProvider';
 import { createBillingFunctions } from './billing/createBillingFunctions';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { Mailer } from './mail/mailer';
+import { createRewriteDescription } from './rewrite/rewriteDescription';
 import { ensureWorkspace } from './workspaces/ensureWorkspace';
 
 /** Everything that differs between production, development and tests. */
 export interface FunctionDependencies {
   mailer: Mailer;
   receiptVerifier: ReceiptVerifier;
+  /** Called for each request, so that missing model settings fail only the AI functions. */
+  getAiProvider: () => AiProvider;
 }
 
 /** Returns the Cloud Functions by their deployed names. */
@@ -19,6 +23,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     issueMagicCode: createIssueMagicCode(dependencies.mailer),
     verifyMagicCode,
     deleteAccount,
+    rewriteDescription: createRewriteDescription(dependencies.getAiProvider),
     ...createBillingFunctions(dependencies.receiptVerifier),
   };
 }

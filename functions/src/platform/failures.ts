@@ -9,6 +9,7 @@ const ERROR_CODES: Record<ServerFailureReason, FunctionsErrorCode> = {
   invalid: 'invalid-argument',
   notFound: 'not-found',
   rateLimited: 'resource-exhausted',
+  dailyLimitReached: 'resource-exhausted',
   notConfigured: 'failed-precondition',
   unavailable: 'unavailable',
 };

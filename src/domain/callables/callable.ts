@@ -21,6 +21,7 @@ export const SERVER_FAILURE_REASONS = [
   'invalid',
   'notFound',
   'rateLimited',
+  'dailyLimitReached',
   'notConfigured',
   'unavailable',
 ] as const;

@@ -20,7 +20,7 @@ const VERBATIM_PATTERNS = [
   /\w[\w-]{1,40}\/(?:[\w.-]{1,40}\/){0,12}[\w.-]{1,60}\.[a-z]{1,5}\b/iy,
   /(?:feature|feat|fix|bugfix|hotfix|chore)\/\w{1,40}(?:-\w+)+/iy,
   // A file or host name with hyphens.
-  /(?:\w{1,30}-){1,6}\w{1,30}(?:\.[a-z]{2,4}){1,3}\b/iy,
+  /(?:\w{1,30}-){1,6}\w{1,30}(?:\.[a-z]{2,12}){1,3}\b/iy,
   // A command-line flag.
   /(?<![\w-])--[a-z]+(?:-[a-z\d]+)*/iy,
   // A commit hash or UUID, and a colour.
@@ -104,7 +104,6 @@ export function readTicketId(text: string, index: number): Token | null {
 }
 
 function isCodeSymbol(symbol: string): boolean {
-  if (NUMERONYMS.has(symbol.toLowerCase())) return false;
   if (/\d|[a-z]_+[a-z]|^__[a-z]/i.test(symbol)) return true;
   // Shorter mixed-case words are abbreviations such as "SaaS" and "GmbH".
   if (symbol.length > 4 && /[a-z][A-Z]|^[A-Z]{3,}[a-z]{4}/.test(symbol)) return true;
@@ -118,9 +117,10 @@ export function readCodeSymbol(text: string, index: number): Token | null {
   const symbol = matchAt(SYMBOL_PATTERN, text, index)?.[0];
   if (!symbol) return null;
   const end = index + symbol.length;
+  const key = symbol.toLowerCase();
+  if (NUMERONYMS.has(key)) return { end, keys: [key], isOptional: true };
   const isMarkedAsCode =
     text.startsWith('()', end) || (text[index - 1] === '`' && text[end] === '`');
   if (!isMarkedAsCode && !isCodeSymbol(symbol)) return null;
-  const key = symbol.toLowerCase();
   return { end, keys: [key, ...(PRODUCT_ALIASES.get(key) ?? [])] };
 }

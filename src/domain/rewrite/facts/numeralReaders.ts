@@ -86,7 +86,7 @@ export function readNegativeNumber(text: string, index: number): Token | null {
 /** Reads what precedes the digits of "$500", "EUR 500" or "#12". */
 function readPrefix(text: string, index: number): { units: string[]; end: number } {
   const unit = readUnit(text, index);
-  if (!unit?.units.every(isCurrency))
+  if (!unit?.units.some(isCurrency))
     return { units: [], end: text[index] === '#' ? index + 1 : index };
   return { units: unit.units, end: text[unit.end] === ' ' ? unit.end + 1 : unit.end };
 }

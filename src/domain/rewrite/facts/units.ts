@@ -49,6 +49,8 @@ const MEASUREMENT_UNITS = {
   b: 'b',
   c: 'c|°c',
   f: 'f|°f',
+  // "3 CAD drawings" is not an amount.
+  drawing: 'cad',
 };
 
 const UNITS_BY_SPELLING = new Map<string, string[]>();
