@@ -1,0 +1,74 @@
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_TODO_TITLE_LENGTH,
+} from '../documents/limits';
+import { findRangeError } from '../entries/findRangeError';
+import type { ColumnName } from './columns';
+import { getCell, getRawCell, type CsvLayout } from './csvLayout';
+import { isRowFailure, type DateOrder, type EntryCsvRow, type RowFailure } from './csvRows';
+import { unescapeFormula } from './formulaEscaping';
+import type { CsvRecord } from './readRecords';
+import { readRowTimes } from './readRowTimes';
+
+const TRUE_PATTERN = /^(?:yes|y|true|1|billable)$/i;
+const FALSE_PATTERN = /^(?:no|n|false|0|non-billable)$/i;
+
+function parseFlag(cell: string): boolean | null {
+  if (TRUE_PATTERN.test(cell)) return true;
+  return FALSE_PATTERN.test(cell) ? false : null;
+}
+
+function readDescription(record: CsvRecord, layout: CsvLayout): string {
+  // Only Daystint's export has this column. Its descriptions are restored with their white space.
+  const isOwnExport = layout.columns.has('isBreak');
+  return unescapeFormula(
+    isOwnExport
+      ? getRawCell(record, layout, 'description')
+      : getCell(record, layout, 'description').replace(/\r\n?/g, '\n'),
+  );
+}
+
+function findLimitFailure(row: EntryCsvRow): RowFailure | null {
+  const rangeError = row.start === row.end ? 'entryTooShort' : findRangeError(row);
+  if (rangeError) return { reason: rangeError };
+  if (row.description.length > MAX_DESCRIPTION_LENGTH) return { reason: 'descriptionTooLong' };
+  if (Math.max(row.projectName.length, row.clientName?.length ?? 0) > MAX_NAME_LENGTH)
+    return { reason: 'nameTooLong' };
+  return row.taskName.length > MAX_TODO_TITLE_LENGTH ? { reason: 'taskTooLong' } : null;
+}
+
+export function readEntryRow(
+  record: CsvRecord,
+  layout: CsvLayout,
+  dateOrder: DateOrder,
+): EntryCsvRow | RowFailure {
+  // An unquoted delimiter has shifted this row's cells into the wrong columns.
+  if (record.cells.slice(layout.header.cells.length).some((cell) => cell.trim() !== ''))
+    return { reason: 'extraCells' };
+
+  const times = readRowTimes(record, layout, dateOrder);
+  if (isRowFailure(times)) return times;
+
+  const readText = (name: ColumnName) => unescapeFormula(getCell(record, layout, name)).trim();
+  const billableText = readText('billable');
+  const breakText = readText('isBreak');
+  const invalidFlag = [billableText, breakText].find((text) => text && parseFlag(text) === null);
+  if (invalidFlag) return { reason: 'flagInvalid', value: invalidFlag };
+
+  const row: EntryCsvRow = {
+    rowNumber: record.rowNumber,
+    description: readDescription(record, layout),
+    clientName: layout.columns.has('client') ? readText('client') : null,
+    projectName: readText('project'),
+    taskName: readText('task'),
+    person:
+      readText('email').toLowerCase() ||
+      readText('user') ||
+      `${readText('firstName')} ${readText('lastName')}`.trim(),
+    isBillable: parseFlag(billableText),
+    isBreak: parseFlag(breakText) ?? false,
+    ...times,
+  };
+  return findLimitFailure(row) ?? row;
+}
