@@ -3,7 +3,10 @@ import type { WorkspaceFields } from '../documents/workspace';
 import type { TimeRange } from '../time/ranges';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 
-export type BreakRule = Pick<WorkspaceFields, 'break_rule_after_hours' | 'break_rule_min_break_min'>;
+export type BreakRule = Pick<
+  WorkspaceFields,
+  'break_rule_after_hours' | 'break_rule_min_break_min'
+>;
 
 export interface BreakViolation {
   userId: string;

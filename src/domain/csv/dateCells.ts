@@ -1,7 +1,18 @@
 import type { DateOrder } from './csvRows';
 
 const MONTH_NAMES = [
-  'january', 'february', 'march', 'april', 'may', 'june', 'july', 'august', 'september', 'october', 'november', 'december',
+  'january',
+  'february',
+  'march',
+  'april',
+  'may',
+  'june',
+  'july',
+  'august',
+  'september',
+  'october',
+  'november',
+  'december',
 ];
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2199;

@@ -10,14 +10,21 @@ export function runToCompletion<Result>(task: IncrementalTask<Result>): Result {
   return step.value;
 }
 
+export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
+    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}
+
 /** Calls `visit` with each of `items`, and yields after each batch. */
 export function* visitInBatches<Item>(
   items: readonly Item[],
   visit: (item: Item) => void,
 ): IncrementalTask<void> {
-  for (let index = 0; index < items.length; index += BATCH_SIZE) {
-    items.slice(index, index + BATCH_SIZE).forEach(visit);
-    yield index / items.length;
+  const batches = splitIntoBatches(items);
+  for (const [index, batch] of batches.entries()) {
+    batch.forEach(visit);
+    yield index / batches.length;
   }
 }
 

@@ -1,7 +1,12 @@
 import { findLayout, isDataRecord, type CsvLayout } from './csvLayout';
 import { isRowFailure, type CsvFailure, type DateOrder, type ParsedEntryCsv } from './csvRows';
 import { inferDateOrder } from './dateCells';
-import { BATCH_SIZE, runToCompletion, scaleProgress, type IncrementalTask } from './incrementalTask';
+import {
+  BATCH_SIZE,
+  runToCompletion,
+  scaleProgress,
+  type IncrementalTask,
+} from './incrementalTask';
 import { readEntryRow } from './readEntryRow';
 import { readRecords } from './readRecords';
 import { getDateTimeText } from './readRowTimes';

@@ -84,7 +84,10 @@ function readDuration(record: CsvRecord, layout: CsvLayout) {
 
 function getDurationFailure(text: string): RowFailure {
   if (text === '') return { reason: 'endMissing' };
-  return { reason: /^[-−(][\d.,]/.test(text) ? 'durationNegative' : 'durationInvalid', value: text };
+  return {
+    reason: /^[-−(][\d.,]/.test(text) ? 'durationNegative' : 'durationInvalid',
+    value: text,
+  };
 }
 
 /**

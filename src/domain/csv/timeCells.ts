@@ -19,7 +19,9 @@ function convertToMs(decimalText: string, unitMs: number): number {
 }
 
 function sumTimeParts(hours: number, minutes = '0', seconds = '0'): number {
-  return hours * MS_PER_HOUR + Number(minutes) * MS_PER_MINUTE + convertToMs(seconds, MS_PER_SECOND);
+  return (
+    hours * MS_PER_HOUR + Number(minutes) * MS_PER_MINUTE + convertToMs(seconds, MS_PER_SECOND)
+  );
 }
 
 function parseUtcOffsetMinutes(zone: string): number {
