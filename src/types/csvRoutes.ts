@@ -1,3 +1,5 @@
-export type CsvRoutes = Record<never, never>;
+export type CsvRoutes = {
+  CsvImport: undefined;
+};
 
 export type CsvResults = Record<never, never>;

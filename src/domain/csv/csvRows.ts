@@ -46,6 +46,7 @@ export interface RowFailure {
 
 export interface SkippedRow extends RowFailure {
   rowNumber: number;
+  person?: string;
 }
 
 export interface CsvFailure {

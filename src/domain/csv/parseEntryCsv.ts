@@ -7,7 +7,7 @@ import {
   scaleProgress,
   type IncrementalTask,
 } from './incrementalTask';
-import { readEntryRow } from './readEntryRow';
+import { readEntryRow, readPerson } from './readEntryRow';
 import { readRecords } from './readRecords';
 import { getDateTimeText } from './readRowTimes';
 import { scheduleUntimedRows } from './scheduleUntimedRows';
@@ -62,7 +62,8 @@ function* readEntryRows(
     if (!isDataRecord(record, layout)) continue;
 
     const row = readEntryRow(record, layout, dateOrder);
-    if (isRowFailure(row)) result.skippedRows.push({ rowNumber, ...row });
+    if (isRowFailure(row))
+      result.skippedRows.push({ rowNumber, person: readPerson(record, layout), ...row });
     else result.rows.push(row);
   }
   return result;

@@ -20,15 +20,6 @@ export interface ImportPlan {
   changes: Change[];
 }
 
-/** Returns each person in `rows` with their number of rows, most rows first. */
-export function listPeople(rows: readonly EntryCsvRow[]): { person: string; rowCount: number }[] {
-  const rowCounts = new Map<string, number>();
-  for (const { person } of rows) rowCounts.set(person, (rowCounts.get(person) ?? 0) + 1);
-  return [...rowCounts]
-    .map(([person, rowCount]) => ({ person, rowCount }))
-    .sort((first, second) => second.rowCount - first.rowCount);
-}
-
 function buildEntryChange(
   row: EntryCsvRow,
   catalog: ImportCatalog,

@@ -29,6 +29,15 @@ function readDescription(record: CsvRecord, layout: CsvLayout): string {
   );
 }
 
+export function readPerson(record: CsvRecord, layout: CsvLayout): string {
+  const readCell = (name: ColumnName) => getCell(record, layout, name);
+  return (
+    readCell('email').toLowerCase() ||
+    readCell('user') ||
+    `${readCell('firstName')} ${readCell('lastName')}`.trim()
+  );
+}
+
 function findLimitFailure(row: EntryCsvRow): RowFailure | null {
   const rangeError = row.start === row.end ? 'entryTooShort' : findRangeError(row);
   if (rangeError) return { reason: rangeError };
@@ -60,12 +69,10 @@ export function readEntryRow(
     rowNumber: record.rowNumber,
     description: readDescription(record, layout),
     clientName: layout.columns.has('client') ? readText('client') : null,
-    projectName: readText('project'),
+    // An entry reaches its client only through a project, so one is named after the client.
+    projectName: readText('project') || readText('client'),
     taskName: readText('task'),
-    person:
-      readText('email').toLowerCase() ||
-      readText('user') ||
-      `${readText('firstName')} ${readText('lastName')}`.trim(),
+    person: readPerson(record, layout),
     isBillable: parseFlag(billableText),
     isBreak: parseFlag(breakText) ?? false,
     ...times,

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ImportPlan } from '../../domain/csv/planImport';
+import { summarizeRows } from '../../domain/csv/summarizeRows';
+import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
+import { formatDateRange } from '../Report/reportFormats';
+import { FigureGrid } from '../UI/FigureGrid';
+import { Notice } from '../UI/Notice';
+
+interface ImportSummaryProps {
+  plan: ImportPlan;
+}
+
+export function ImportSummary({ plan }: ImportSummaryProps) {
+  const { t } = useTranslation('translation', { keyPrefix: 'csvImport.preview' });
+  const { rows, newItems, skippedRows, existingCount } = plan;
+  const { workMs, dateRange } = summarizeRows(rows);
+  return (
+    <>
+      {dateRange ? (
+        <FigureGrid
+          figures={[
+            {
+              label: t('entries'),
+              value: rows.length.toLocaleString('en'),
+              note: formatDateRange(dateRange),
+            },
+            { label: t('hours'), value: formatHoursMinutes(workMs) },
+          ]}
+        />
+      ) : (
+        <Notice tone="info" message={t('nothingNew')} />
+      )}
+      {skippedRows.length > 0 && (
+        <Notice tone="warning" message={t('skipped', { count: skippedRows.length })} />
+      )}
+      {existingCount > 0 && <Notice message={t('existing', { count: existingCount })} />}
+      {rows.some((row) => !row.hasClockTimes) && <Notice message={t('untimed')} />}
+      {newItems.some((item) => item.isArchived) && <Notice message={t('overLimit')} />}
+      {newItems.length > 0 && <Notice message={t('rates')} />}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { Icon } from '../UI/Icon';
+import { ProgressIndicator } from '../UI/ProgressIndicator';
+import { Touchable } from '../UI/Touchable';
+import { Typography } from '../UI/Typography';
+
+interface BreakdownRowProps {
+  title: string;
+  subtitle?: string;
+  workMs: number;
+  /** The hours that fill the bar. */
+  maxMs: number;
+  amountText?: string;
+  barColor?: string;
+  onPress: () => void;
+}
+
+export function BreakdownRow({
+  title,
+  subtitle,
+  workMs,
+  maxMs,
+  amountText,
+  barColor,
+  onPress,
+}: BreakdownRowProps) {
+  const durationText = formatHoursMinutes(workMs);
+  return (
+    <Touchable
+      aria-label={[title, subtitle, durationText, amountText].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <Typography numberOfLines={2}>{title}</Typography>
+          {subtitle ? (
+            <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </Typography>
+          ) : null}
+        </View>
+        <View style={styles.values}>
+          <Typography weight="semibold" isTabular>
+            {durationText}
+          </Typography>
+          {amountText ? (
+            <Typography variant="caption" color="textSecondary" isTabular>
+              {amountText}
+            </Typography>
+          ) : null}
+        </View>
+        <Icon name="chevron-forward" size={18} color="textTertiary" />
+      </View>
+      <View aria-hidden>
+        <ProgressIndicator
+          label={title}
+          fraction={maxMs === 0 ? 0 : workMs / maxMs}
+          color={barColor}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.sm, paddingVertical: SPACING.sm },
+  texts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flex: 1 },
+  values: { maxWidth: '50%', alignItems: 'flex-end' },
+});

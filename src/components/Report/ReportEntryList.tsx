@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sumSegments } from '../../domain/entries/segments';
+import { groupEntriesByDay, type EntryGroup } from '../../domain/reports/groupEntriesByDay';
+import { listReportEntries, type ReportFilter } from '../../domain/reports/reportFilter';
+import { getDateRange } from '../../domain/time/days';
+import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useDerivedState, type DocumentState } from '../../hooks/useDerivedState';
+import { formatDate } from '../../locales/dateFormats';
+import { SPACING } from '../../theme/tokens';
+import { EntryRow } from '../Entry/EntryRow';
+import { EmptyPlaceholder } from '../UI/EmptyPlaceholder';
+import { Typography } from '../UI/Typography';
+import { getFilterLabel, selectHasMemberFilter } from './filterOptions';
+import { formatDateRange } from './reportFormats';
+
+interface ReportEntryListProps {
+  title: string;
+  filter: ReportFilter;
+}
+
+function buildList({ tables }: DocumentState, filter: ReportFilter) {
+  const range = getDateRange(filter.from, filter.to);
+  const entries = listReportEntries(tables, range, filter);
+  return {
+    range,
+    workMs: sumSegments(entries, range, range.end).workMs,
+    items: groupEntriesByDay(entries, range).flatMap((group) => [group, ...group.entries]),
+  };
+}
+
+export function ReportEntryList({ title, filter }: ReportEntryListProps) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { range, workMs, items } = useDerivedState(
+    useCallback((state) => buildList(state, filter), [filter]),
+  );
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => ('id' in item ? item.id : `${item.isoDate}/${item.userId}`)}
+      getItemType={(item) => ('id' in item ? 'entry' : 'heading')}
+      renderItem={({ item }) =>
+        'id' in item ? <EntryRow entry={item} dayRange={range} /> : <GroupHeading {...item} />
+      }
+      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottom + SPACING.xxl }}
+      ListEmptyComponent={<EmptyPlaceholder icon="time-outline" title={t('report.empty')} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <Typography role="heading" variant="title">
+            {title}
+          </Typography>
+          <Typography color="textSecondary">{`${formatDateRange(filter)} · ${formatHoursMinutes(workMs)}`}</Typography>
+        </View>
+      }
+    />
+  );
+}
+
+function GroupHeading({ isoDate, userId }: EntryGroup) {
+  const memberName = useAppStore(
+    (state) => selectHasMemberFilter(state) && getFilterLabel(state, 'userId', userId),
+  );
+  return (
+    <Typography
+      role="heading"
+      variant="caption"
+      weight="semibold"
+      color="textSecondary"
+      style={styles.heading}
+    >
+      {[formatDate(isoDate, 'weekdayDayMonthYear'), memberName].filter(Boolean).join(' · ')}
+    </Typography>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xs, paddingTop: SPACING.sm },
+  heading: { paddingTop: SPACING.xl },
+});

@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { listFilterOptions, type FilterOption } from '../../components/Report/filterOptions';
+import { ColorDot } from '../../components/UI/ColorDot';
+import { EmptyPlaceholder } from '../../components/UI/EmptyPlaceholder';
+import { OptionRow } from '../../components/UI/OptionRow';
+import { SearchField } from '../../components/UI/SearchField';
+import { Sheet } from '../../components/UI/Sheet';
+import { normalizeSearchText } from '../../domain/search/normalizeSearchText';
+import { includesAllTerms, parseSearchTerms } from '../../domain/search/searchTerms';
+import { useDerivedState } from '../../hooks/useDerivedState';
+import { usePromptReply } from '../../hooks/usePrompt';
+import type { RootScreenProps } from '../../types/routes';
+
+const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
+
+export function ReportFilterSheet({ route }: RootScreenProps<'ReportFilter'>) {
+  const { filterName, selectedId, clientId } = route.params;
+  const { t } = useTranslation();
+  const sendReply = usePromptReply(route);
+  const [query, setQuery] = useState('');
+  const options = useDerivedState(
+    useCallback((state) => listFilterOptions(state, filterName, clientId), [filterName, clientId]),
+  );
+  const hasSearch = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
+  const terms = parseSearchTerms(query);
+
+  function matchesQuery({ label, description = '' }: FilterOption): boolean {
+    return includesAllTerms(normalizeSearchText(`${label} ${description}`), terms);
+  }
+
+  function renderOption({ id, label, description, color }: FilterOption) {
+    return (
+      <OptionRow
+        key={id ?? ''}
+        label={label}
+        description={description}
+        leading={color ? <ColorDot color={color} /> : undefined}
+        isSelected={id === selectedId}
+        onPress={() => sendReply({ id })}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={t(`reportFilter.title.${filterName}`)}
+      isFullHeight={hasSearch}
+      onClose={() => sendReply()}
+    >
+      {hasSearch ? (
+        <>
+          <SearchField label={t('reportFilter.search')} value={query} onChangeText={setQuery} />
+          <FlashList
+            data={options.filter(matchesQuery)}
+            renderItem={({ item }) => renderOption(item)}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListEmptyComponent={
+              <EmptyPlaceholder icon="search-outline" title={t('reportFilter.noMatches')} />
+            }
+          />
+        </>
+      ) : (
+        <View>{options.map(renderOption)}</View>
+      )}
+    </Sheet>
+  );
+}
