@@ -10,6 +10,7 @@ export interface RewriteSource {
 export type RewriteRoutes = {
   AiConsent: PromptParams;
   Rewrite: PromptParams<RewriteSource>;
+  RewriteEditor: PromptParams<{ original: string; proposal: string }>;
   RewriteAll: PromptParams<{ entryIds: string[] }>;
 };
 
@@ -18,5 +19,6 @@ export type RewriteResults = {
   AiConsent: boolean;
   /** The accepted text. */
   Rewrite: string;
+  RewriteEditor: string;
   RewriteAll: undefined;
 };

@@ -1,11 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_DESCRIPTION_LENGTH } from '../../domain/documents/limits';
+import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePrompt } from '../../hooks/usePrompt';
 import { useToast } from '../../hooks/useToast';
+import { recordRewrite, selectOriginalNote } from '../../store/recentRewrites';
 import { SPACING } from '../../theme/tokens';
 import type { RewriteSource } from '../../types/rewriteRoutes';
 import { Button } from '../UI/Button';
@@ -22,14 +24,15 @@ function findDisabledReason(text: string, isOnline: boolean) {
   return text.length > MAX_DESCRIPTION_LENGTH ? 'rewrite.needsShorterText' : null;
 }
 
-/** Rewrites the description field of a form, and offers Undo until the field is edited again. */
+/** Rewrites the description field of a form, and offers Undo while it holds an accepted proposal. */
 export function RewriteButton({ text, projectId, taskId, onChangeText }: RewriteButtonProps) {
   const { t } = useTranslation();
+  const store = useAppStoreApi();
   const runWithAccess = useRewriteGate();
   const openPrompt = usePrompt();
   const showToast = useToast();
   const disabledReason = findDisabledReason(text, useIsOnline());
-  const [lastRewrite, setLastRewrite] = useState<{ original: string; accepted: string }>();
+  const originalNote = useAppStore((state) => selectOriginalNote(state, text));
 
   const latestPropsRef = useRef({ text, onChangeText });
   useEffect(() => {
@@ -43,7 +46,7 @@ export function RewriteButton({ text, projectId, taskId, onChangeText }: Rewrite
       showToast({ message: t('rewrite.outdated'), isWarning: true });
       return;
     }
-    setLastRewrite({ original: text, accepted });
+    recordRewrite(store.getState(), { original: text, accepted });
     latestPropsRef.current.onChangeText(accepted);
   }
 
@@ -57,13 +60,13 @@ export function RewriteButton({ text, projectId, taskId, onChangeText }: Rewrite
         isDisabled={disabledReason !== null}
         onPress={handleRewrite}
       />
-      {lastRewrite?.accepted === text && (
+      {originalNote !== undefined && (
         <Button
           label={t('rewrite.undo')}
           icon="arrow-undo-outline"
           variant="text"
           isCompact
-          onPress={() => onChangeText(lastRewrite.original)}
+          onPress={() => onChangeText(originalNote)}
         />
       )}
       {disabledReason && (

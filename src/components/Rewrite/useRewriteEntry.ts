@@ -10,6 +10,7 @@ import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useAppStoreApi } from '../../hooks/useAppStore';
 import { usePrompt } from '../../hooks/usePrompt';
 import { useToast } from '../../hooks/useToast';
+import { recordRewrite } from '../../store/recentRewrites';
 import { useRewriteGate } from './useRewriteGate';
 
 /** Returns a function that proposes a rewrite of a saved entry, and saves it with Undo on Accept. */
@@ -30,13 +31,14 @@ export function useRewriteEntry(): (entry: TimeEntry) => Promise<void> {
       const newText = await runWithAccess(() =>
         openPrompt('Rewrite', { text: description, projectId: project_id, taskId: task_id }),
       );
-      if (newText === undefined) return;
+      if (newText === undefined || newText === description) return;
 
       const replacement = { entryId: id, expectedText: description, newText };
       if (!isReplacementCurrent(store.getState().tables, replacement)) {
         showToast({ message: t('rewrite.outdated'), isWarning: true });
         return;
       }
+      recordRewrite(store.getState(), { original: description, accepted: newText });
       await applyChanges([buildDescriptionChange(replacement)], {
         undoMessage: t('rewrite.applied', { count: 1 }),
       });
