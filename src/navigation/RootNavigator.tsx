@@ -13,7 +13,6 @@ import { planScreens } from './routes/planScreens';
 import { projectScreens } from './routes/projectScreens';
 import { reportScreens } from './routes/reportScreens';
 import { rewriteScreens } from './routes/rewriteScreens';
-import { syncScreens } from './routes/syncScreens';
 import { teamScreens } from './routes/teamScreens';
 import { timelineScreens } from './routes/timelineScreens';
 import { timerScreens } from './routes/timerScreens';
@@ -38,7 +37,6 @@ export function RootNavigator() {
         {projectScreens}
         {reportScreens}
         {rewriteScreens}
-        {syncScreens}
         {teamScreens}
         {timelineScreens}
         {timerScreens}

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { StorageNotices } from '../components/App/StorageNotices';
 import { ThemeScope } from '../components/App/ThemeScope';
+import { SyncNotices } from '../components/Sync/SyncNotices';
 import { SyncScope } from '../components/Sync/SyncScope';
 import { InteractionTracker } from '../components/Timer/InteractionTracker';
 import { useAppStore } from '../hooks/useAppStore';
@@ -10,6 +11,7 @@ import { useTimeZoneReload } from '../hooks/useTimeZoneReload';
 import { ToastStoreContext } from '../hooks/useToast';
 import { createToastStore } from '../store/createToastStore';
 import { THEME_PREFERENCE } from '../store/themePreference';
+import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 
 export function SignedInApp() {
@@ -30,11 +32,21 @@ export function SignedInApp() {
         <SyncScope>
           <InteractionTracker>
             <StorageNotices>
-              <RootNavigator />
+              <SyncNotices onOpenEntry={openEntry} onOpenSettings={openSettings}>
+                <RootNavigator />
+              </SyncNotices>
             </StorageNotices>
           </InteractionTracker>
         </SyncScope>
       </ToastStoreContext>
     </ThemeScope>
   );
+}
+
+function openEntry(entryId: string): void {
+  navigationRef.navigate('EntryEditor', { entryId });
+}
+
+function openSettings(): void {
+  navigationRef.navigate('Main', { screen: 'Settings' }, { pop: true });
 }

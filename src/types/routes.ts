@@ -10,7 +10,6 @@ import type { PlanResults, PlanRoutes } from './planRoutes';
 import type { ProjectResults, ProjectRoutes } from './projectRoutes';
 import type { ReportResults, ReportRoutes } from './reportRoutes';
 import type { RewriteResults, RewriteRoutes } from './rewriteRoutes';
-import type { SyncResults, SyncRoutes } from './syncRoutes';
 import type { TeamResults, TeamRoutes } from './teamRoutes';
 import type { TimelineResults, TimelineRoutes } from './timelineRoutes';
 import type { TimerResults, TimerRoutes } from './timerRoutes';
@@ -28,7 +27,6 @@ export type RootRoutes = { Main: NavigatorScreenParams<MainTabRoutes> | undefine
   ProjectRoutes &
   ReportRoutes &
   RewriteRoutes &
-  SyncRoutes &
   TeamRoutes &
   TimelineRoutes &
   TimerRoutes &
@@ -45,7 +43,6 @@ export type PromptResults = ChoiceResults &
   ProjectResults &
   ReportResults &
   RewriteResults &
-  SyncResults &
   TeamResults &
   TimelineResults &
   TimerResults &

@@ -1,12 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { SPACING } from '../../theme/tokens';
-import { defineStyles } from '../../theme/useTheme';
 import { Notice } from '../UI/Notice';
+import { NoticeArea } from '../UI/NoticeArea';
 
 const SAVE_RETRY_INTERVAL_MS = 5000;
 
@@ -17,8 +14,6 @@ interface StorageNoticesProps {
 /** Shows storage failures above `children`, and retries a failed write. */
 export function StorageNotices({ children }: StorageNoticesProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const hasSaveFailure = useAppStore((state) => state.hasSaveFailure);
   const unreadableCount = useAppStore((state) => state.unreadablePartitionCount);
   const flushStorage = useAppStore((state) => state.flushStorage);
@@ -31,38 +26,30 @@ export function StorageNotices({ children }: StorageNoticesProps) {
   }, [hasSaveFailure, flushStorage]);
 
   const hasUnreadableData = unreadableCount > dismissedCount;
-  const hasNotice = hasSaveFailure || hasUnreadableData;
-  return (
-    <View style={styles.container}>
-      {hasNotice && (
-        <View style={[styles.notices, { paddingTop: insets.top + SPACING.sm }]}>
-          {hasSaveFailure && (
-            <Notice
-              tone="danger"
-              message={t('storage.saveFailed')}
-              action={{ label: t('common.tryAgain'), onPress: flushStorage }}
-            />
-          )}
-          {hasUnreadableData && (
-            <Notice
-              tone="warning"
-              message={t('storage.unreadable')}
-              action={{
-                label: t('storage.dismiss'),
-                onPress: () => setDismissedCount(unreadableCount),
-              }}
-            />
-          )}
-        </View>
+  const notices = (
+    <>
+      {hasSaveFailure && (
+        <Notice
+          tone="danger"
+          message={t('storage.saveFailed')}
+          action={{ label: t('common.tryAgain'), onPress: flushStorage }}
+        />
       )}
-      <SafeAreaInsetsContext value={hasNotice ? { ...insets, top: 0 } : insets}>
-        {children}
-      </SafeAreaInsetsContext>
-    </View>
+      {hasUnreadableData && (
+        <Notice
+          tone="warning"
+          message={t('storage.unreadable')}
+          action={{
+            label: t('storage.dismiss'),
+            onPress: () => setDismissedCount(unreadableCount),
+          }}
+        />
+      )}
+    </>
+  );
+  return (
+    <NoticeArea isVisible={hasSaveFailure || hasUnreadableData} notices={notices}>
+      {children}
+    </NoticeArea>
   );
 }
-
-const useStyles = defineStyles((palette) => ({
-  container: { flex: 1, backgroundColor: palette.background },
-  notices: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-}));

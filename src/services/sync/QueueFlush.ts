@@ -112,6 +112,7 @@ export class QueueFlush {
     const storedRecord = stored.status === 'ok' ? stored.data : undefined;
     const reason = getRefusalReason(record, storedRecord?.document, { ...state, now: Date.now() });
     const refusedRecord = setSyncFields(record, { sync_error: reason });
+    syncStore.setState({ lastRefusedRecord: refusedRecord });
 
     // Tracked time and new documents exist nowhere else, so they stay on the device.
     if (collection === 'timeEntries' || !storedRecord) {

@@ -82,6 +82,16 @@ export class SyncEngine {
     this.writeQueue.requestFlush();
   }
 
+  dismissRevertedWrites(): void {
+    this.syncStore.setState({ revertedRecords: [] });
+  }
+
+  dismissCappedEntry(entryId: string): void {
+    this.syncStore.setState(({ cappedEntryIds }) => ({
+      cappedEntryIds: cappedEntryIds.filter((id) => id !== entryId),
+    }));
+  }
+
   /** A write that races the registration of a listener may never be delivered to that listener. */
   private canUpload(): boolean {
     return (

@@ -42,6 +42,7 @@ export interface SyncState extends StoredSyncState {
   /** Null unless the queue is being flushed. */
   upload: TransferProgress | null;
   hasUploadFailure: boolean;
+  lastRefusedRecord: WritableRecord | null;
 }
 
 export type SyncStore = StoreApi<SyncState>;
@@ -58,6 +59,7 @@ export function createSyncStore(): SyncStore {
     download: null,
     upload: null,
     hasUploadFailure: false,
+    lastRefusedRecord: null,
   }));
 }
 

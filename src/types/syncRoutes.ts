@@ -1,3 +1,0 @@
-export type SyncRoutes = Record<never, never>;
-
-export type SyncResults = Record<never, never>;
