@@ -6,6 +6,7 @@ import { createBillingFunctions } from './billing/createBillingFunctions';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { Mailer } from './mail/mailer';
 import { createRewriteDescription } from './rewrite/rewriteDescription';
+import { updateClient, updateProject, updateRate, updateTodo } from './sync/updateSharedDocument';
 import { ensureWorkspace } from './workspaces/ensureWorkspace';
 
 /** Everything that differs between production, development and tests. */
@@ -20,6 +21,10 @@ export interface FunctionDependencies {
 export function createFunctions(dependencies: FunctionDependencies) {
   return {
     ensureWorkspace,
+    updateClient,
+    updateProject,
+    updateRate,
+    updateTodo,
     issueMagicCode: createIssueMagicCode(dependencies.mailer),
     verifyMagicCode,
     deleteAccount,
