@@ -1,0 +1,193 @@
+import {
+  exportCsvText,
+  importCsvText,
+  planCsvImport,
+  readCsvFixture,
+} from '../../../test/support/csv';
+import {
+  buildClient,
+  buildEntry,
+  buildProject,
+  listRecords,
+  parseTime,
+} from '../../../test/support/documents';
+import { createTestStore } from '../../../test/support/testStore';
+import { getDayRange } from '../time/days';
+import { applyImport, revertImport } from './applyImport';
+import { runToCompletion } from './incrementalTask';
+
+const HEADER = 'Date,Start,End,Client,Project,Description\n';
+const ROW = '2027-01-13,09:00,10:00,Northwind,Website,review\n';
+const CATALOG = { clients: [buildClient()], projects: [buildProject({ client_id: 'client1' })] };
+
+describe('duplicates', () => {
+  test.each([
+    'toggl-classic',
+    'toggl-report',
+    'clockify-day-first',
+    'clockify-month-first',
+    'harvest',
+  ])('planImport adds nothing when %s is imported again', async (name) => {
+    const { store } = await createTestStore();
+    importCsvText(store, readCsvFixture(name));
+
+    expect(planCsvImport(store, readCsvFixture(name)).changes).toEqual([]);
+  });
+
+  test('planImport keeps identical rows inside one file', async () => {
+    const { store } = await createTestStore();
+
+    expect(planCsvImport(store, HEADER + ROW + ROW).rows).toHaveLength(2);
+  });
+
+  test('planImport adds only the copies of a row that are still missing', async () => {
+    const { store } = await createTestStore();
+    importCsvText(store, HEADER + ROW.repeat(2));
+
+    expect(planCsvImport(store, HEADER + ROW.repeat(3)).rows).toHaveLength(1);
+  });
+
+  test('planImport adds nothing after the imported project is renamed', async () => {
+    const { store } = await createTestStore(CATALOG);
+    importCsvText(store, HEADER + ROW);
+    store
+      .getState()
+      .applyChanges([
+        { type: 'update', collection: 'projects', id: 'project1', fields: { name: 'Shop' } },
+      ]);
+
+    expect(planCsvImport(store, HEADER + ROW).changes).toEqual([]);
+  });
+
+  test('planImport recognises an untimed row at another position in its day', async () => {
+    const { store } = await createTestStore();
+    importCsvText(store, 'Date,Hours,Notes\n2027-01-13,2,design');
+
+    const plan = planCsvImport(store, 'Date,Hours,Notes\n2027-01-13,1,call\n2027-01-13,2,design');
+
+    expect(plan.rows).toMatchObject([{ description: 'call' }]);
+  });
+
+  test('planImport adds an untimed row that differs only in its project', async () => {
+    const { store } = await createTestStore();
+    importCsvText(store, 'Date,Hours,Project\n2027-01-13,2,Website');
+
+    expect(planCsvImport(store, 'Date,Hours,Project\n2027-01-13,2,Shop').rows).toHaveLength(1);
+  });
+
+  test('planImport recognises an entry that an export cut at midnight', async () => {
+    const { store } = await createTestStore({
+      timeEntries: [
+        buildEntry({ start: parseTime('22:30'), end: parseTime('06:30', '2027-01-14') }),
+      ],
+    });
+
+    expect(
+      planCsvImport(store, exportCsvText(store, { range: getDayRange('2027-01-13') })).changes,
+    ).toEqual([]);
+  });
+
+  test("planImport does not treat a colleague's entry as a duplicate", async () => {
+    const { store } = await createTestStore({
+      ...CATALOG,
+      timeEntries: [
+        buildEntry({ user_id: 'user2', project_id: 'project1', description: 'review' }),
+      ],
+    });
+
+    expect(planCsvImport(store, HEADER + ROW).rows).toHaveLength(1);
+  });
+});
+
+describe('clients and projects', () => {
+  test('planImport reuses a client and project whose names differ in case', async () => {
+    const { store } = await createTestStore(CATALOG);
+
+    expect(planCsvImport(store, HEADER + ROW.toUpperCase()).newItems).toEqual([]);
+  });
+
+  test('planImport matches a project by name when the file has no client column', async () => {
+    const { store } = await createTestStore(CATALOG);
+
+    expect(planCsvImport(store, readCsvFixture('toggl-report')).newItems).toEqual([]);
+  });
+
+  test('an import on Free archives every client but the one used last', async () => {
+    const { store, tables } = await createTestStore();
+
+    importCsvText(store, readCsvFixture('toggl-classic'));
+
+    expect(tables.clients.list()).toMatchObject([
+      { name: 'Northwind', archived: false },
+      { name: 'Müller GmbH', archived: true },
+    ]);
+  });
+
+  test('an import on Free keeps the time of an eleventh project by archiving it', async () => {
+    const projects = Array.from({ length: 10 }, (_, index) =>
+      buildProject({ id: `project${index}` }),
+    );
+    const { store, tables } = await createTestStore({ projects });
+
+    importCsvText(store, HEADER + ROW);
+
+    expect(tables.projects.get(tables.timeEntries.list()[0].project_id).status).toBe('archived');
+  });
+
+  test("planImport skips a member's row for an unknown project and creates nothing", async () => {
+    const { store } = await createTestStore({ plan: 'team', role: 'member' });
+
+    expect(planCsvImport(store, HEADER + ROW)).toMatchObject({
+      changes: [],
+      skippedRows: [{ rowNumber: 2, reason: 'projectUnavailable', value: 'Website' }],
+    });
+  });
+
+  test("a member's import adds time to an assigned project", async () => {
+    const { store, tables } = await createTestStore({
+      plan: 'team',
+      role: 'member',
+      clients: [buildClient()],
+      projects: [buildProject({ client_id: 'client1', member_ids: ['user1'] })],
+    });
+
+    importCsvText(store, HEADER + ROW);
+
+    expect(tables.timeEntries.list()).toMatchObject([{ project_id: 'project1' }]);
+  });
+});
+
+describe('undo', () => {
+  test.each(['timeEntries', 'todos', 'projects', 'clients'])(
+    'revertImport removes the imported %s',
+    async (collection) => {
+      const { store, tables } = await createTestStore();
+      const inverse = importCsvText(store, readCsvFixture('toggl-classic'));
+
+      runToCompletion(revertImport(inverse, store.getState()));
+
+      expect(tables[collection].list()).toEqual([]);
+    },
+  );
+
+  test('revertImport keeps an imported project that another entry has come to use', async () => {
+    const { store, tables } = await createTestStore();
+    const inverse = importCsvText(store, HEADER + ROW);
+    const entry = buildEntry({ project_id: tables.projects.list()[0].id });
+    await store.getState().putDocuments(listRecords({ timeEntries: [entry] }));
+
+    runToCompletion(revertImport(inverse, store.getState()));
+
+    expect(tables.projects.list()).toMatchObject([{ name: 'Website' }]);
+  });
+
+  test('applyImport reverts earlier batches when a later one is refused', async () => {
+    const { store, tables } = await createTestStore();
+    const { changes } = planCsvImport(store, HEADER + ROW.repeat(1200));
+    const invalidChange = { type: 'delete', collection: 'todos', id: 'missing' };
+
+    runToCompletion(applyImport([...changes, invalidChange], store.getState()));
+
+    expect(tables.timeEntries.list()).toEqual([]);
+  });
+});
