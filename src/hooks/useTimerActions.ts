@@ -9,6 +9,7 @@ import {
   buildStartChange,
   buildStopChange,
   clampTimerEnd,
+  isRepeatedStart,
   pickTimerFields,
   type TimerFields,
 } from '../domain/timer/timerChanges';
@@ -64,11 +65,12 @@ export function useTimerActions(): TimerActions {
       return true;
     }
 
-    async function startTimer(fields?: Partial<TimerFields>): Promise<boolean> {
+    async function startTimer(fields: Partial<TimerFields> = {}): Promise<boolean> {
       const now = Date.now();
+      const runningEntry = selectRunningEntry(store.getState());
+      if (runningEntry && isRepeatedStart(runningEntry, fields, now)) return true;
+      if (runningEntry && !(await stopRunningEntry(now, false))) return false;
       const id = getEntryId(store.getState().user.id, createId());
-      if (selectRunningEntry(store.getState()) && !(await stopRunningEntry(now, false)))
-        return false;
       return applyChanges([buildStartChange(id, now, fields)]);
     }
 

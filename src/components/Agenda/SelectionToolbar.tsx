@@ -6,7 +6,7 @@ import type { Change } from '../../domain/changes/change';
 import type { TimeEntry } from '../../domain/documents/timeEntry';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useChoice } from '../../hooks/useChoice';
-import { MAIN_ACTION_SIZE, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
 import { useDeleteEntries } from '../Entry/useDeleteEntries';
 import { usePickProject } from '../Entry/usePickProject';
@@ -75,7 +75,7 @@ export function SelectionToolbar({ entries, onDone }: SelectionToolbarProps) {
           onPress={onPress}
           style={styles.action}
         >
-          <Icon name={icon} size={20} color="onInverseSurface" />
+          <Icon name={icon} size={18} color="onInverseSurface" />
           <Typography
             variant="label"
             color="onInverseSurface"
@@ -91,13 +91,18 @@ export function SelectionToolbar({ entries, onDone }: SelectionToolbarProps) {
 }
 
 const useStyles = defineStyles((palette) => ({
-  toolbar: { flexDirection: 'row', backgroundColor: palette.inverseSurface },
+  // As high as the search field that it replaces, so that no row moves under a long press.
+  toolbar: {
+    flexDirection: 'row',
+    padding: 1,
+    borderRadius: RADII.lg,
+    backgroundColor: palette.inverseSurface,
+  },
   action: {
     flex: 1,
-    minHeight: MAIN_ACTION_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xxs,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
 }));

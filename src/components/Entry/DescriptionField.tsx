@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -36,6 +36,12 @@ export function DescriptionField({ fields, onChange }: DescriptionFieldProps) {
     () => (isSuggesting ? listDescriptionSuggestions(store.getState()) : []),
     [isSuggesting, store],
   );
+
+  // Not on blur, which in a browser precedes the click on a suggestion.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => setIsSuggesting(false));
+    return () => subscription.remove();
+  }, []);
 
   const changesProject = ({ project }: DescriptionSuggestion) =>
     project !== undefined && project.id !== fields.project_id;

@@ -1,7 +1,6 @@
 import type { Member } from '../documents/member';
 import type { Project } from '../documents/project';
-import { normalizeSearchText } from '../search/normalizeSearchText';
-import { includesAllTerms, parseSearchTerms } from '../search/searchTerms';
+import { parseSearchTerms } from '../search/searchTerms';
 import type { DocumentTables } from '../tables/documentTables';
 import { isProjectPickable } from './projectOptions';
 import { listRecentEntries } from './recentEntries';
@@ -13,7 +12,7 @@ export interface DescriptionSuggestion {
   description: string;
   /** Undefined when the earlier entry has no project, or one that can no longer be picked. */
   project: Project | undefined;
-  searchText: string;
+  words: string[];
 }
 
 /** Returns each distinct description and project among the recent work of `member`, newest first. */
@@ -35,19 +34,19 @@ export function listDescriptionSuggestions({
       key,
       description,
       project,
-      searchText: normalizeSearchText(description),
+      words: parseSearchTerms(description),
     });
   }
   return [...suggestions.values()];
 }
 
-/** Returns the first few suggestions that contain every word of `typedText`. */
+/** Returns the first few suggestions in which every word of `typedText` begins a word. */
 export function searchDescriptionSuggestions(
   suggestions: readonly DescriptionSuggestion[],
   typedText: string,
 ): DescriptionSuggestion[] {
   const terms = parseSearchTerms(typedText);
   return suggestions
-    .filter((suggestion) => includesAllTerms(suggestion.searchText, terms))
+    .filter(({ words }) => terms.every((term) => words.some((word) => word.startsWith(term))))
     .slice(0, MAX_SUGGESTION_COUNT);
 }

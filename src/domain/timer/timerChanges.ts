@@ -1,4 +1,5 @@
 import type { Change } from '../changes/change';
+import { getChangedFields } from '../changes/editableFields';
 import { MAX_ENTRY_DURATION_MS, MIN_ENTRY_DURATION_MS } from '../documents/limits';
 import type { TimeEntry, TimeEntryFields } from '../documents/timeEntry';
 import { buildEntryFields } from '../entries/entryFields';
@@ -29,6 +30,17 @@ export function buildStopChange(entry: RunningEntry, end: number): Change {
     id: entry.id,
     end: clampTimerEnd(entry.start, end),
   };
+}
+
+/** Whether starting `fields` at `now` only repeats the start of `entry`, as a double tap does. */
+export function isRepeatedStart(
+  entry: TimeEntry,
+  fields: Partial<TimerFields>,
+  now: number,
+): boolean {
+  const newFields = pickTimerFields(buildEntryFields({ ...fields, start: now, end: null }));
+  const isSameWork = Object.keys(getChangedFields(pickTimerFields(entry), newFields)).length === 0;
+  return isSameWork && now - entry.start < MIN_ENTRY_DURATION_MS;
 }
 
 /** Starts the timer `id`. A running timer needs a `buildStopChange` in the same list of changes. */

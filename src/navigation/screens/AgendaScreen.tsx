@@ -38,12 +38,6 @@ export function AgendaScreen() {
     navigation.navigate('EntryEditor', getDefaultEntryRange(Date.now()));
   }
 
-  function handleSearch(text: string) {
-    setSearchText(text);
-    // An action must not change rows that the new search hides.
-    if (isSelecting) selection.startSelection();
-  }
-
   return (
     <ScreenLayout>
       {isSelecting ? (
@@ -67,8 +61,16 @@ export function AgendaScreen() {
         </TitleBar>
       )}
       {(!isEmpty || query !== '') && (
-        <View style={styles.search}>
-          <SearchField label={t('agenda.search')} value={searchText} onChangeText={handleSearch} />
+        <View style={styles.controls}>
+          {isSelecting ? (
+            <SelectionToolbar entries={selectedEntries} onDone={selection.endSelection} />
+          ) : (
+            <SearchField
+              label={t('agenda.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          )}
         </View>
       )}
       {isEmpty ? (
@@ -99,13 +101,10 @@ export function AgendaScreen() {
           onEndReached={showOlderDays}
         />
       )}
-      {isSelecting && (
-        <SelectionToolbar entries={selectedEntries} onDone={selection.endSelection} />
-      )}
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  controls: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });
