@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { useState, type CSSProperties } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { TEXT_STYLES } from '../../theme/tokens';
+import { SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { mergePickedValue, type DateTimeFieldProps } from './dateTimeValue';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
@@ -30,6 +30,7 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
       <View
         style={[
           fieldStyles.box,
+          styles.box,
           isFocused && fieldStyles.focused,
           Boolean(fieldProps.error) && fieldStyles.invalid,
         ]}
@@ -52,6 +53,11 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
     </FieldFrame>
   );
 }
+
+// The input pads its own text and icon, and two fields must fit side by side at 320 wide.
+const styles = StyleSheet.create({
+  box: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+});
 
 const inputStyle: CSSProperties = {
   flex: 1,

@@ -46,5 +46,5 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: SPACING.sm },
+  value: { flex: 1, marginVertical: SPACING.sm },
 });
