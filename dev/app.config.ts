@@ -5,7 +5,17 @@ import type { ExpoConfig } from 'expo/config';
 
 import appConfig from '../app.config';
 
-// This project serves JavaScript only: native builds, and so config plugins, belong to the root.
-const config: ExpoConfig = { ...appConfig, plugins: [] };
+const { name, slug, scheme, version, orientation, userInterfaceStyle } = appConfig;
+
+// This project serves JavaScript only. Native builds, with their icons and plugins, use the root.
+const config: ExpoConfig = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  web: { favicon: '../assets/favicon.png' },
+};
 
 export default config;

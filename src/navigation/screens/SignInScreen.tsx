@@ -6,6 +6,7 @@ import { CredentialFields } from '../../components/Account/CredentialFields';
 import { SignedOutLayout } from '../../components/Account/SignedOutLayout';
 import { SubmitButton } from '../../components/Account/SubmitButton';
 import { useAccountForm } from '../../components/Account/useAccountForm';
+import { BrandMark } from '../../components/UI/BrandMark';
 import { Button } from '../../components/UI/Button';
 import { Notice } from '../../components/UI/Notice';
 import { ScreenLayout } from '../../components/UI/ScreenLayout';
@@ -29,7 +30,11 @@ export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
 
   return (
     <ScreenLayout>
-      <SignedOutLayout title={t('common.appName')} message={t('signIn.tagline')}>
+      <SignedOutLayout
+        logo={<BrandMark />}
+        title={t('common.appName')}
+        message={t('signIn.tagline')}
+      >
         {session.status === 'signedOut' && session.isAccountDeleted && (
           <Notice message={t('deleteAccount.done')} />
         )}
