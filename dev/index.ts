@@ -5,6 +5,7 @@ import { createDeviceCalendarAccess } from '../src/services/calendars/deviceCale
 import { createDeviceServices } from '../src/services/deviceServices';
 import { createFirebaseServices } from '../src/services/firebase/firebaseServices';
 import { initializeFirebase } from '../src/services/firebase/initializeFirebase';
+import { deviceStorage } from '../src/services/storage/deviceStorage';
 import { getEmulatorHost } from './emulatorHost';
 import { EMULATOR_OPTIONS, connectEmulators } from './emulators';
 import { createFakeBilling } from './fakeBilling';
@@ -12,10 +13,14 @@ import { createFakeBilling } from './fakeBilling';
 const firebaseClients = initializeFirebase(EMULATOR_OPTIONS);
 connectEmulators(firebaseClients, getEmulatorHost());
 
+// A global, so that a developer can choose the next purchase's outcome in the JavaScript console.
+const fakeBilling = createFakeBilling(deviceStorage);
+Object.assign(globalThis, { fakeBilling });
+
 const { App } = createApp({
   ...createDeviceServices(),
   ...createFirebaseServices(firebaseClients),
-  billing: createFakeBilling(),
+  billing: fakeBilling,
   calendars: createDeviceCalendarAccess(),
 });
 

@@ -71,3 +71,21 @@ export const DEMO_CLIENTS: DemoClient[] = [
     ],
   },
 ];
+
+/** Reaches both limits of the Free plan. */
+export const TEN_PROJECT_CLIENT: DemoClient = {
+  name: 'Alder Books',
+  hourlyRate: 70,
+  projects: [
+    'Spring catalogue',
+    'Autumn catalogue',
+    'Online shop',
+    'Newsletter',
+    'Author portraits',
+    'Book fair stand',
+    'Cover series',
+    'Press kit',
+    'Reading app',
+    'Shop signs',
+  ].map((name) => ({ name, todos: [], notes: ['First draft', 'Review call', 'Corrections'] })),
+};

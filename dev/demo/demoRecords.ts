@@ -31,7 +31,7 @@ function getDemoId({ workspaceId }: DemoWorkspace, name: string): string {
   return `${workspaceId}-${name.toLowerCase().replace(/\W+/g, '-')}`;
 }
 
-function buildSyncFields({ workspaceId, now }: DemoWorkspace, id: string) {
+export function buildSyncFields({ workspaceId, now }: DemoWorkspace, id: string) {
   return {
     id,
     workspace_id: workspaceId,

@@ -22,7 +22,12 @@ export const EMULATOR_ENVIRONMENT = {
 };
 
 /** Makes the functions use their fakes, whatever the developer's shell exports. */
-export const NO_MODEL_ENVIRONMENT = { LLM_BASE_URL: undefined, TRANSCRIPTION_BASE_URL: undefined };
+export const NO_MODEL_ENVIRONMENT = {
+  LLM_BASE_URL: undefined,
+  LLM_MODEL: undefined,
+  TRANSCRIPTION_BASE_URL: undefined,
+  TRANSCRIPTION_MODEL: undefined,
+};
 
 const READY_TEXT = 'All emulators ready';
 const IGNORED_LINE_PATTERNS = [
@@ -31,6 +36,8 @@ const IGNORED_LINE_PATTERNS = [
   /[┌│├└]|Emulator Hub|reserved ports|^Issues\?/,
   // Its replies to the signal that `runWithEmulators` sends.
   /SIGINT/,
+  // The configuration turns it off.
+  /Emulator UI is not starting/,
   // Logged for every callable request.
   /"severity":"DEBUG"/,
 ];
@@ -68,6 +75,7 @@ export async function runWithEmulators<T>(
   for (const name of names) await requireFreePort(emulators[name].port, `the ${name} emulator`);
   if (names.includes('functions')) await build(DEV_FUNCTIONS_BUNDLE);
 
+  console.error('Starting the emulators');
   const cli = spawn(
     'firebase',
     [
@@ -102,6 +110,7 @@ export async function runWithEmulators<T>(
     interruptSignal.throwIfAborted();
     return await task();
   } finally {
+    console.error('Stopping the emulators');
     cli.kill('SIGINT');
     await exit;
   }
