@@ -2,12 +2,11 @@ import type { z } from 'zod';
 
 import type { Change } from '../changes/change';
 import type { ChangeContext } from '../changes/changeContext';
-import { getChangedFields } from '../changes/editableFields';
+import { pickEditableFields } from '../changes/editableFields';
+import type { ParsedForm } from '../changes/parseForm';
 import { DEFAULT_CLIENT_FIELDS, clientFieldsSchema, type ClientFields } from '../documents/client';
 import type { AmountFormat } from '../money/amountText';
-import { buildRateUpdate } from '../rates/rateChanges';
-import { applyRateForm, createRateFormSchema, getRateFormValues } from '../rates/rateForm';
-import { selectPricing } from '../revenue/selectPricing';
+import { buildRateFormChanges, createRateFormSchema, getRateFormValues } from '../rates/rateForm';
 import { buildClientCreation, buildClientUpdate } from './clientChanges';
 
 type FormFields = Pick<ClientFields, 'name' | 'rewrite_style'>;
@@ -19,6 +18,7 @@ export function createClientFormSchema(format: AmountFormat) {
 }
 
 type ClientFormSchema = ReturnType<typeof createClientFormSchema>;
+export type ParsedClientForm = ParsedForm<z.output<ClientFormSchema>>;
 
 function pickFormFields({ name, rewrite_style }: FormFields): FormFields {
   return { name, rewrite_style };
@@ -36,19 +36,16 @@ export function getClientFormValues(
   };
 }
 
-/** Creates the client `id`, or updates only the fields in which `form` differs from `initialForm`. */
+/** Creates the client `id`, or updates only the fields that the user edited. */
 export function buildClientFormChanges(
   id: string,
-  form: z.output<ClientFormSchema>,
-  initialForm: z.output<ClientFormSchema>,
+  { fields, editedFields }: ParsedClientForm,
   context: ChangeContext,
 ): Change[] {
-  const fields = pickFormFields(form);
-  const clientChange = context.tables.clients.getIncludingTombstone(id)
-    ? buildClientUpdate(id, getChangedFields(pickFormFields(initialForm), fields))
-    : buildClientCreation(id, fields);
-  if (form.rate === initialForm.rate) return [clientChange];
-
-  const rateFields = { hourly_rate: applyRateForm(id, form, context) };
-  return [clientChange, ...buildRateUpdate(selectPricing(context), id, rateFields)];
+  return [
+    context.tables.clients.getIncludingTombstone(id)
+      ? buildClientUpdate(id, pickEditableFields('clients', editedFields))
+      : buildClientCreation(id, pickFormFields(fields)),
+    ...('rate' in editedFields ? buildRateFormChanges(id, fields, context) : []),
+  ];
 }

@@ -5,12 +5,18 @@ import { aggregateEntries } from '../revenue/aggregateEntries';
 import { findPricedProject, type Pricing } from '../revenue/pricing';
 import type { Totals } from '../revenue/totals';
 import { getDayRange } from '../time/days';
+import type { TimeRange } from '../time/ranges';
 
 export interface UnbilledTime {
   total: Totals;
   /** By project name. */
   projects: { project: Project; totals: Totals }[];
   entries: FinishedEntry[];
+}
+
+/** Returns the first timestamp after the date `billedThrough`. */
+export function getUnbilledStart(billedThrough: string | null): number {
+  return billedThrough === null ? -Infinity : getDayRange(billedThrough).end;
 }
 
 /**
@@ -22,7 +28,7 @@ export function getUnbilledTime(
   pricing: Pricing,
   billedThrough: string | null,
 ): UnbilledTime {
-  const start = billedThrough === null ? -Infinity : getDayRange(billedThrough).end;
+  const start = getUnbilledStart(billedThrough);
   const entries = clientEntries.filter(
     (entry) =>
       entry.end > start &&
@@ -40,4 +46,16 @@ export function getUnbilledTime(
     })
     .sort((first, second) => compareByName(first.project, second.project));
   return { total, projects, entries };
+}
+
+/** Returns the span of the unbilled time in `entries`, which must not be empty. */
+export function getUnbilledRange(
+  entries: readonly FinishedEntry[],
+  billedThrough: string | null,
+): TimeRange {
+  const firstStart = entries.reduce((start, entry) => Math.min(start, entry.start), Infinity);
+  return {
+    start: Math.max(firstStart, getUnbilledStart(billedThrough)),
+    end: entries.reduce((end, entry) => Math.max(end, entry.end), -Infinity),
+  };
 }

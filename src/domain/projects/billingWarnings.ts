@@ -1,12 +1,12 @@
 import type { DocumentEdit } from '../changes/change';
-import type { Client } from '../documents/client';
+import { getUnbilledStart } from '../clients/unbilledTime';
 import type { Project } from '../documents/project';
 import { isFinishedEntry, type FinishedEntry, type TimeEntry } from '../documents/timeEntry';
 import { sumSegments } from '../entries/segments';
 import { ALL_TIME } from '../revenue/aggregateEntries';
 import { BUDGET_LEVELS, getBudgetUse, type BudgetUse } from '../revenue/budget';
 import type { DocumentTables } from '../tables/documentTables';
-import { formatIsoDate, getDayRange, getMonthRange } from '../time/days';
+import { formatIsoDate, getMonthRange } from '../time/days';
 import type { TimeRange } from '../time/ranges';
 import { getLifetimeMs } from './projectEntries';
 
@@ -26,15 +26,20 @@ interface EditedWork {
   after: FinishedEntry[];
 }
 
-export interface BudgetCrossing {
+interface BudgetCrossing {
   project: Project;
   budget: BudgetUse;
 }
 
+interface BilledPeriod {
+  clientName: string;
+  billedThrough: string;
+}
+
 export interface BillingWarningSet {
   budgetCrossings: BudgetCrossing[];
-  /** The clients whose time changed on or before their `billed_through` date. */
-  billedClients: Client[];
+  /** One for each client whose time changed on or before its `billed_through` date. */
+  billedPeriods: BilledPeriod[];
 }
 
 function isFinishedWork(entry: TimeEntry | undefined): entry is FinishedEntry {
@@ -95,12 +100,17 @@ function findBudgetCrossing(work: EditedWork, tables: DocumentTables): BudgetCro
   return findCrossingInMonth(work, getMonthRange(formatIsoDate(month.end)), tables);
 }
 
-function findBilledClient(work: EditedWork, tables: DocumentTables): Client | undefined {
-  const client = tables.clients.get(work.project.client_id);
-  if (!client?.billed_through) return undefined;
-  const billedEnd = getDayRange(client.billed_through).end;
-  const isBilled = [...work.before, ...work.after].some((entry) => entry.start < billedEnd);
-  return isBilled ? client : undefined;
+function listBilledPeriods(groups: readonly EditedWork[], tables: DocumentTables): BilledPeriod[] {
+  const periodsByClient = new Map<string, BilledPeriod>();
+  for (const { project, before, after } of groups) {
+    const client = tables.clients.get(project.client_id);
+    if (!client?.billed_through) continue;
+    const billedThrough = client.billed_through;
+    const unbilledStart = getUnbilledStart(billedThrough);
+    if ([...before, ...after].some((entry) => entry.start < unbilledStart))
+      periodsByClient.set(client.id, { clientName: client.name, billedThrough });
+  }
+  return [...periodsByClient.values()];
 }
 
 /** Returns what to warn about after `edits`. `tables` holds all history, with the edits applied. */
@@ -111,6 +121,6 @@ export function findBillingWarnings(
   const groups = groupEditedWork(edits, tables);
   return {
     budgetCrossings: groups.flatMap((work) => findBudgetCrossing(work, tables) ?? []),
-    billedClients: [...new Set(groups.flatMap((work) => findBilledClient(work, tables) ?? []))],
+    billedPeriods: listBilledPeriods(groups, tables),
   };
 }

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import type { Change } from '../changes/change';
 import type { ChangeContext } from '../changes/changeContext';
-import { getChangedFields } from '../changes/editableFields';
+import { pickEditableFields } from '../changes/editableFields';
+import type { ParsedForm } from '../changes/parseForm';
 import { projectFieldsSchema, type ProjectFields } from '../documents/project';
 import { parseDurationMs } from '../entries/parseDurationMs';
 import { createAmountTextSchema, formatAmountText, type AmountFormat } from '../money/amountText';
@@ -44,7 +45,7 @@ export function createProjectFormSchema(format: AmountFormat) {
 }
 
 export type ProjectFormValues = z.input<ReturnType<typeof createProjectFormSchema>>;
-export type ParsedProjectForm = z.output<ReturnType<typeof createProjectFormSchema>>;
+export type ParsedProjectForm = ParsedForm<z.output<ReturnType<typeof createProjectFormSchema>>>;
 
 function pickFormFields(source: FormFields): FormFields {
   const { name, client_id, color, billing, billable, budget_hours, budget_period } = source;
@@ -65,21 +66,19 @@ export function getProjectFormValues(
   };
 }
 
-/** Creates the project `id`, or updates only the fields in which `form` differs from `initialForm`. */
+/** Creates the project `id`, or updates only the fields that the user edited. */
 export function buildProjectFormChanges(
   id: string,
-  form: ParsedProjectForm,
-  initialForm: ParsedProjectForm,
+  { fields, editedFields }: ParsedProjectForm,
   context: ChangeContext,
 ): Change[] {
-  const fields = pickFormFields(form);
   return [
     context.tables.projects.getIncludingTombstone(id)
-      ? buildProjectUpdate(id, getChangedFields(pickFormFields(initialForm), fields))
-      : buildProjectCreation(id, fields),
+      ? buildProjectUpdate(id, pickEditableFields('projects', editedFields))
+      : buildProjectCreation(id, pickFormFields(fields)),
     ...buildRateUpdate(selectPricing(context), id, {
-      ...(form.rate !== initialForm.rate && { hourly_rate: applyRateForm(id, form, context) }),
-      ...(form.price !== initialForm.price && { fixed_price: form.price }),
+      ...('rate' in editedFields && { hourly_rate: applyRateForm(id, fields, context) }),
+      ...('price' in editedFields && { fixed_price: fields.price }),
     }),
   ];
 }

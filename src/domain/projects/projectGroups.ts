@@ -71,3 +71,12 @@ export function groupProjects(
         compareGroupNames(first, second),
     );
 }
+
+/** Orders active, done and archived projects in turn, each by name. */
+export function compareByStatus(first: ProjectSummary, second: ProjectSummary): number {
+  return (
+    PROJECT_STATUS_FILTERS.indexOf(first.project.status) -
+      PROJECT_STATUS_FILTERS.indexOf(second.project.status) ||
+    compareByName(first.project, second.project)
+  );
+}

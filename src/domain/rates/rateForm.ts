@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Change } from '../changes/change';
 import type { ChangeContext } from '../changes/changeContext';
 import type { RateHistory } from '../documents/rate';
 import { createAmountTextSchema, formatAmountText, type AmountFormat } from '../money/amountText';
@@ -7,6 +8,7 @@ import { getRateAt } from '../revenue/getRateAt';
 import { getRateFields } from '../revenue/pricing';
 import { selectPricing } from '../revenue/selectPricing';
 import { formatIsoDate, getDayRange } from '../time/days';
+import { buildRateUpdate } from './rateChanges';
 import { addRatePeriod } from './rateHistory';
 import { usesRateOf, type RateSubject } from './rateSubject';
 
@@ -23,7 +25,7 @@ export function createRateFormSchema(format: AmountFormat) {
 }
 
 export type RateFormValues = z.input<ReturnType<typeof createRateFormSchema>>;
-export type ParsedRateForm = z.output<ReturnType<typeof createRateFormSchema>>;
+type RateFormFields = z.output<ReturnType<typeof createRateFormSchema>>;
 
 /** A first rate replaces nothing that tracked time uses, and no dated period. */
 function isFirstRate(subject: RateSubject, context: ChangeContext): boolean {
@@ -54,7 +56,7 @@ export function getRateFormValues(
 /** Returns the history of `subjectId` with the new rate of `form`. */
 export function applyRateForm(
   subjectId: string,
-  form: ParsedRateForm,
+  form: RateFormFields,
   context: ChangeContext,
 ): RateHistory {
   const isoDate = form.rateScope === 'today' ? formatIsoDate(context.now) : form.rateDate;
@@ -64,4 +66,13 @@ export function applyRateForm(
     { effective_from: effectiveFrom, amount: form.rate },
     context.now,
   );
+}
+
+export function buildRateFormChanges(
+  subjectId: string,
+  form: RateFormFields,
+  context: ChangeContext,
+): Change[] {
+  const history = applyRateForm(subjectId, form, context);
+  return buildRateUpdate(selectPricing(context), subjectId, { hourly_rate: history });
 }

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Totals } from '../../domain/revenue/totals';
+import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
+import { useAppStore } from '../../hooks/useAppStore';
+import { formatMoney } from '../../locales/moneyFormats';
+import { ListRow, type ListRowProps } from '../UI/ListRow';
+import { Typography } from '../UI/Typography';
+
+interface TotalsRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
+  totals: Totals;
+}
+
+export function TotalsRow({ totals, ...rowProps }: TotalsRowProps) {
+  const currency = useAppStore((state) => state.workspace.currency);
+  const hours = formatHoursMinutes(totals.workMs);
+  const amount = formatMoney(totals.revenue, currency);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[rowProps.title, hours, amount, rowProps.subtitle].filter(Boolean).join(', ')}
+    >
+      <ListRow
+        {...rowProps}
+        trailing={
+          <View style={styles.figures}>
+            <Typography weight="medium" isTabular>
+              {amount}
+            </Typography>
+            <Typography variant="caption" color="textSecondary" isTabular>
+              {hours}
+            </Typography>
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ProjectGroup } from '../../domain/projects/projectGroups';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { ClientLink } from '../Client/ClientLink';
+import { Typography } from '../UI/Typography';
+import { useTotalsText } from './totalsText';
+
+interface ProjectGroupHeadingProps {
+  group: ProjectGroup;
+}
+
+export function ProjectGroupHeading({ group }: ProjectGroupHeadingProps) {
+  return (
+    <View style={styles.row}>
+      <ClientLink client={group.client} />
+      <Typography variant="caption" color="textSecondary" isTabular style={styles.totals}>
+        {useTotalsText(group.month)}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  totals: { maxWidth: '55%', textAlign: 'right' },
+});

@@ -1,0 +1,77 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+
+import { TEXT_STYLES } from '../../theme/tokens';
+import { defineStyles, useTheme } from '../../theme/useTheme';
+import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
+import { PickerField } from './PickerField';
+
+interface SelectFieldProps<T> extends FieldProps {
+  options: readonly { value: T; label: string }[];
+  value: T;
+  onChange: (value: T) => void;
+  /** Shows the wheel at once on iOS. */
+  isInitiallyOpen?: boolean;
+}
+
+/** The phone's own picker: a dialog on Android, and on iOS a wheel that opens under the field. */
+export function SelectField<T extends string>({
+  options,
+  value,
+  onChange,
+  isInitiallyOpen = false,
+  ...fieldProps
+}: SelectFieldProps<T>) {
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const { palette } = useTheme();
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const isWheel = Platform.OS === 'ios';
+
+  const picker = (
+    <Picker
+      accessibilityLabel={fieldProps.label}
+      prompt={fieldProps.label}
+      selectedValue={value}
+      onValueChange={(pickedValue) => onChange(pickedValue)}
+      dropdownIconColor={palette.textTertiary}
+      itemStyle={styles.wheelItem}
+      style={!isWheel && styles.dropdown}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+
+  if (isWheel) {
+    const valueText = options.find((option) => option.value === value)?.label ?? value;
+    return (
+      <View>
+        <PickerField {...fieldProps} valueText={valueText} onPress={() => setIsOpen(!isOpen)} />
+        {isOpen && picker}
+      </View>
+    );
+  }
+
+  return (
+    <FieldFrame {...fieldProps}>
+      <View style={fieldStyles.box}>{picker}</View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  wheelItem: { color: palette.text },
+  dropdown: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    borderWidth: 0,
+    backgroundColor: palette.surface,
+    color: palette.text,
+    fontFamily: TEXT_STYLES.body.fontFamily,
+    fontSize: TEXT_STYLES.body.fontSize,
+  },
+}));
