@@ -1,11 +1,10 @@
 import { getLocales } from 'expo-localization';
 
+import type { AmountFormat } from '../domain/money/amountText';
 import { getCurrencyDigits } from '../domain/money/currencies';
 import { roundAmount, type ExactAmount } from '../domain/money/exactAmount';
 
 const [DEVICE_LOCALE] = getLocales();
-
-export const DECIMAL_SEPARATOR = DEVICE_LOCALE.decimalSeparator === ',' ? ',' : '.';
 
 // Creating a NumberFormat is slow on Hermes, and lists format hundreds of amounts.
 const formatsByCurrency = new Map<string, Intl.NumberFormat>();
@@ -25,4 +24,9 @@ export function formatMoney(amount: ExactAmount | number, currency: string): str
   const format = formatsByCurrency.get(currency) ?? createCurrencyFormat(currency);
   formatsByCurrency.set(currency, format);
   return format.format(typeof amount === 'bigint' ? roundAmount(amount, currency) : amount);
+}
+
+/** Returns how this device's user types amounts of `currency`. */
+export function getAmountFormat(currency: string): AmountFormat {
+  return { currency, decimalSeparator: DEVICE_LOCALE.decimalSeparator === ',' ? ',' : '.' };
 }

@@ -5,7 +5,7 @@ import { parseBudgetHours, type ProjectFormValues } from '../../domain/projects/
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { MS_PER_HOUR } from '../../domain/time/units';
 import type { FormFields } from '../../hooks/useSheetForm';
-import { DECIMAL_SEPARATOR } from '../../locales/moneyFormats';
+import { useAmountFormat } from '../Rate/useAmountFormat';
 import { ChoiceChips } from '../UI/ChoiceChips';
 import { TextField } from '../UI/TextField';
 
@@ -17,8 +17,9 @@ interface BudgetFieldsProps {
 
 export function BudgetFields({ form }: BudgetFieldsProps) {
   const { t } = useTranslation();
+  const { decimalSeparator } = useAmountFormat();
   const { values, errors, changeValues } = form;
-  const hours = parseBudgetHours(values.budget_hours, DECIMAL_SEPARATOR);
+  const hours = parseBudgetHours(values.budget_hours, decimalSeparator);
   return (
     <>
       <TextField

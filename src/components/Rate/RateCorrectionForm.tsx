@@ -22,6 +22,7 @@ import { Notice } from '../UI/Notice';
 import { Sheet } from '../UI/Sheet';
 import { SwitchRow } from '../UI/SwitchRow';
 import { AmountField } from './AmountField';
+import { describeRateImpact } from './describeImpact';
 import { ImpactNotice } from './ImpactNotice';
 import { useAmountFormat } from './useAmountFormat';
 
