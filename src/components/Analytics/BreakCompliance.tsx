@@ -78,7 +78,7 @@ function ViolationRow({
     <ListRow
       leading={<Icon name="warning-outline" color="warningText" />}
       title={formatDate(isoDate, 'weekdayDayMonthYear')}
-      subtitle={isTeamView ? `${summary} · ${memberName}` : summary}
+      subtitle={isTeamView ? `${summary}\n${memberName}` : summary}
       onPress={handlePress}
     />
   );

@@ -4,6 +4,7 @@ import type { ImportPlan } from '../../domain/csv/planImport';
 import { summarizeRows } from '../../domain/csv/summarizeRows';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { formatDateRange } from '../Report/reportFormats';
+import { EmptyPlaceholder } from '../UI/EmptyPlaceholder';
 import { FigureGrid } from '../UI/FigureGrid';
 import { Notice } from '../UI/Notice';
 
@@ -29,7 +30,7 @@ export function ImportSummary({ plan }: ImportSummaryProps) {
           ]}
         />
       ) : (
-        <Notice tone="info" message={t('nothingNew')} />
+        <EmptyPlaceholder icon="documents-outline" title={t('nothingNew')} />
       )}
       {skippedRows.length > 0 && (
         <Notice tone="warning" message={t('skipped', { count: skippedRows.length })} />

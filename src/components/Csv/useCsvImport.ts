@@ -41,7 +41,11 @@ export function useCsvImport() {
   async function runTransition(getNextState: () => Promise<ImportState>): Promise<void> {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
-    setState(await getNextState());
+    try {
+      setState(await getNextState());
+    } catch {
+      setState({ step: 'start', errorMessage: t('csvImport.failure.interrupted') });
+    }
     isBusyRef.current = false;
   }
 

@@ -4,7 +4,7 @@ const COLUMN_ALIASES = {
   startTime: ['start time', 'start', 'started at'],
   endDate: ['end date', 'stop date'],
   endTime: ['end time', 'stop time', 'end', 'stop', 'ended at'],
-  duration: ['duration', 'time'],
+  duration: ['duration'],
   durationHours: ['duration (h)', 'hours', 'duration (decimal)', 'time (h)', 'time (decimal)'],
   durationSeconds: ['duration (seconds)'],
   description: ['description', 'notes', 'note'],

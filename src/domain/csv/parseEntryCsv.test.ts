@@ -103,6 +103,7 @@ describe('spellings of the same file', () => {
       'a title above the header',
       `Detailed report; November\nClient,Northwind\n\n${HEADER}\n${ROW}`,
     ],
+    ['spaces after the separators', `${HEADER},Is break\n${ROW},No`.replaceAll(',', ', ')],
     ['a repeated header', `${HEADER}\n${ROW}\n${HEADER}\n`],
     ['date and time in one cell', 'Start,End,Notes\n24/11/2026 9:00,24/11/2026 10:30,review'],
     [
@@ -194,7 +195,7 @@ describe('invalid input', () => {
   test.each([
     ['fileEmpty', '\uFEFF \n'],
     ['headerMissing', ROW],
-    ['durationColumnMissing', 'Date,Description\n2026-11-24,review'],
+    ['durationColumnMissing', 'Date,Time,Description\n2026-11-24,09:00,review'],
     ['quoteMalformed', `${HEADER}\n2026-11-24,09:00,10:00,"call\n${ROW}`],
     ['dateOrderMixed', 'Date,Hours\n24/11/2026,1\n11/25/2026,1'],
   ])('parseEntryCsv refuses a file with %s', (reason, text) => {

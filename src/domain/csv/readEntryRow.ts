@@ -19,11 +19,18 @@ function parseFlag(cell: string): boolean | null {
   return FALSE_PATTERN.test(cell) ? false : null;
 }
 
+/** Only Daystint writes the break column; padding in the header means another program saved it. */
+function isUnmodifiedExport(layout: CsvLayout): boolean {
+  return (
+    layout.columns.has('isBreak') &&
+    getRawCell(layout.header, layout, 'description') === 'Description'
+  );
+}
+
+/** Daystint's own descriptions are restored with their white space; others are trimmed. */
 function readDescription(record: CsvRecord, layout: CsvLayout): string {
-  // Only Daystint's export has this column. Its descriptions are restored with their white space.
-  const isOwnExport = layout.columns.has('isBreak');
   return unescapeFormula(
-    isOwnExport
+    isUnmodifiedExport(layout)
       ? getRawCell(record, layout, 'description')
       : getCell(record, layout, 'description').replace(/\r\n?/g, '\n'),
   );
