@@ -6,6 +6,9 @@ import { Card } from './Card';
 import { Typography } from './Typography';
 
 const MIN_CARD_WIDTH = 136;
+/** The characters of the smallest value variant that fit `MIN_CARD_WIDTH`. */
+const FITTING_VALUE_LENGTH = 10;
+const VALUE_CHARACTER_WIDTH = 11;
 
 export interface Figure {
   label: string;
@@ -25,16 +28,25 @@ function getValueVariant(figures: readonly Figure[]) {
   return maxLength <= 7 ? 'title' : 'subtitle';
 }
 
+/** Widens the card of a long `value`, which would otherwise wrap in the middle of a number. */
+function getMinCardWidth(value: string): number {
+  return MIN_CARD_WIDTH + Math.max(0, value.length - FITTING_VALUE_LENGTH) * VALUE_CHARACTER_WIDTH;
+}
+
 /** Cards of headline numbers in two columns, or one with large text. */
 export function FigureGrid({ figures }: FigureGridProps) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const maxCardWidth = width - 2 * SPACING.xxl;
   const valueVariant = getValueVariant(figures);
   return (
     <View style={styles.grid}>
       {figures.map(({ label, value, note, color }) => (
         <Card
           key={label}
-          style={[styles.card, { minWidth: MIN_CARD_WIDTH * Math.min(fontScale, 2) }]}
+          style={[
+            styles.card,
+            { minWidth: Math.min(getMinCardWidth(value) * fontScale, maxCardWidth) },
+          ]}
         >
           <View
             accessible
