@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+
+import { readCsvFixture } from '../../../test/support/csv';
+import { navigateTo, pressButton, pressControl, renderApp } from '../../../test/support/renderApp';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+async function chooseFile(content: string | Uint8Array, size = content.length) {
+  const file = new File(Paths.cache, 'import.csv');
+  file.create({ overwrite: true });
+  file.write(content);
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ uri: file.uri, size }] });
+
+  const app = await renderApp();
+  await navigateTo('CsvImport');
+  await pressButton('Choose a CSV file');
+  return app;
+}
+
+test('the preview lists the entries before anything is written', async () => {
+  const { tables } = await chooseFile(readCsvFixture('toggl-classic'));
+
+  expect(screen.getByText('Menü überarbeitet, Teil 2')).toBeOnTheScreen();
+  expect(tables.timeEntries.list()).toEqual([]);
+});
+
+test('the preview gives a skipped row its number and reason', async () => {
+  await chooseFile(readCsvFixture('harvest'));
+
+  await pressControl('radio', 'Skipped (1)');
+
+  expect(screen.getByText('Row 4')).toBeOnTheScreen();
+  expect(screen.getByText('Its duration is negative (-1.0)')).toBeOnTheScreen();
+});
+
+test('imported time appears in Reports', async () => {
+  await chooseFile(readCsvFixture('clockify-day-first'));
+
+  await pressButton('Import 2 entries');
+  await pressButton('View in Reports');
+
+  expect(screen.getByLabelText('Hours, 3:45')).toBeOnTheScreen();
+});
+
+test('one Undo removes an import', async () => {
+  const { tables } = await chooseFile(readCsvFixture('toggl-classic'));
+
+  await pressButton('Import 3 entries');
+  await pressButton('Undo import');
+
+  expect(tables.timeEntries.list()).toEqual([]);
+});
+
+test('ambiguous dates are read in the order that the user picks', async () => {
+  await chooseFile(readCsvFixture('clockify-ambiguous-dates'));
+
+  await pressButton('Month first: 4 Mar 2026');
+
+  expect(screen.getByLabelText('New entries, 1, Wed, 4 Mar 2026')).toBeOnTheScreen();
+});
+
+test("a file with several people imports only the picked person's rows", async () => {
+  const { tables } = await chooseFile(
+    'Date,Hours,User,Notes\n2026-11-05,1,Ann,design\n2026-11-05,2,Ben,testing',
+  );
+
+  await pressControl('radio', 'Ben, 1 row');
+  await pressButton('Import 1 entry');
+
+  expect(tables.timeEntries.list()).toMatchObject([{ description: 'testing' }]);
+});
+
+test('a summary report is refused with a request for the detailed one', async () => {
+  await chooseFile(readCsvFixture('clockify-summary'));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Export the detailed report/);
+});
+
+test('a file in another encoding is refused with the cause', async () => {
+  await chooseFile(Uint8Array.from(Buffer.from(readCsvFixture('clockify-day-first'), 'latin1')));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/isn't UTF-8/);
+});
+
+test('a file over 50 MB is refused with the limit', async () => {
+  await chooseFile('Date,Hours', 52_428_801);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/over 50 MB/);
+});
