@@ -9,10 +9,16 @@ import { SessionStoreContext } from '../hooks/useSession';
 import { translator } from '../locales/translator';
 import { getRegionalDefaults } from '../services/deviceLocale';
 import type { Services } from '../services/services';
+import { createErasableStorage } from '../services/storage/erasableStorage';
 import { createSessionStore, type SessionStore } from '../store/createSessionStore';
 import { SessionSwitch } from './SessionSwitch';
 
-export function createApp(services: Services): { App: ComponentType; sessionStore: SessionStore } {
+export function createApp(baseServices: Services): {
+  App: ComponentType;
+  sessionStore: SessionStore;
+} {
+  // All writers share this storage, so that none can restore a deleted account's data.
+  const services = { ...baseServices, storage: createErasableStorage(baseServices.storage) };
   const sessionStore = createSessionStore(services, () => ({
     name: translator.t('session.personalWorkspaceName'),
     ...getRegionalDefaults(),

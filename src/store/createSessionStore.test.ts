@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { TEST_USER, buildClient, buildMember, buildWorkspace } from '../../test/support/documents';
 import { createFakeServices } from '../../test/support/fakeServices';
+import { createErasableStorage } from '../services/storage/erasableStorage';
 import { createSessionStore } from './createSessionStore';
 
 const WORKSPACE_DEFAULTS = { name: 'Personal', currency: 'EUR', time_zone: 'UTC', week_start: 1 };
@@ -17,7 +18,8 @@ function answerEnsureWorkspace(services, userId = TEST_USER.id) {
 }
 
 async function launchSession(services) {
-  const store = createSessionStore(services, () => WORKSPACE_DEFAULTS);
+  const storage = createErasableStorage(services.storage);
+  const store = createSessionStore({ ...services, storage }, () => WORKSPACE_DEFAULTS);
   store.getState().start();
   await setImmediate();
   const getSession = () => store.getState().session;

@@ -8,7 +8,7 @@ import { MS_PER_MINUTE } from '../domain/time/units';
 import type { SessionUser } from '../services/authentication';
 import { createSerialQueue } from '../services/serialQueue';
 import type { Services } from '../services/services';
-import { createErasableStorage } from '../services/storage/erasableStorage';
+import type { ErasableStorage } from '../services/storage/erasableStorage';
 import { getUserKeyPrefix } from '../services/storage/keyValueStorage';
 import { createSessionCache } from '../services/storage/sessionCache';
 import type { AppStore } from './appState';
@@ -39,11 +39,10 @@ export interface SessionState {
 export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(
-  services: Services,
+  services: Services & { storage: ErasableStorage },
   getWorkspaceDefaults: () => z.input<typeof ENSURE_WORKSPACE.request>,
 ): SessionStore {
-  const storage = createErasableStorage(services.storage);
-  const cache = createSessionCache(storage);
+  const cache = createSessionCache(services.storage);
   const enqueue = createSerialQueue();
 
   async function fetchPersonalMembership(): Promise<Membership> {
@@ -56,20 +55,17 @@ export function createSessionStore(
   /** Opens the last used workspace, or the personal one when the device no longer stores that. */
   async function openLastWorkspace(user: SessionUser): Promise<AppStore> {
     const openPersonalWorkspace = () =>
-      createAppStore(
-        { storage },
-        {
-          user,
-          workspaceId: user.id,
-          fetchMembership: fetchPersonalMembership,
-        },
-      );
+      createAppStore(services, {
+        user,
+        workspaceId: user.id,
+        fetchMembership: fetchPersonalMembership,
+      });
     const workspaceId = (await cache.readWorkspaceId(user.id)) ?? user.id;
     if (workspaceId === user.id) return openPersonalWorkspace();
 
     const fetchMembership = () =>
       Promise.reject(new Error(`Workspace ${workspaceId} is not stored`));
-    return createAppStore({ storage }, { user, workspaceId, fetchMembership }).catch(
+    return createAppStore(services, { user, workspaceId, fetchMembership }).catch(
       openPersonalWorkspace,
     );
   }
@@ -101,7 +97,7 @@ export function createSessionStore(
 
     async function eraseAccount(user: SessionUser): Promise<void> {
       try {
-        await storage.erasePrefix(getUserKeyPrefix(user.id));
+        await services.storage.erasePrefix(getUserKeyPrefix(user.id));
       } finally {
         await cache.writeUser(null);
         await services.auth.signOut();
@@ -131,14 +127,11 @@ export function createSessionStore(
           const workspaceId = membership.workspace.id;
           if (workspaceId === session.appStore.getState().workspace.id) return true;
 
-          const appStore = await createAppStore(
-            { storage },
-            {
-              user,
-              workspaceId,
-              fetchMembership: async () => membership,
-            },
-          );
+          const appStore = await createAppStore(services, {
+            user,
+            workspaceId,
+            fetchMembership: async () => membership,
+          });
           await cache.writeWorkspaceId(user.id, workspaceId);
           set({ session: { status: 'ready', user, appStore } });
           return true;

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from './keyValueStorage';
 
-interface ErasableStorage extends KeyValueStorage {
+export interface ErasableStorage extends KeyValueStorage {
   /** Removes every key under `keyPrefix`, and discards later writes there from work still in flight. */
   erasePrefix(keyPrefix: string): Promise<void>;
 }
