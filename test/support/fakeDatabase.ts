@@ -75,8 +75,8 @@ export class FakeServer {
 
 /** One device's connection to a `FakeServer`. By default it is online and accepts every write. */
 class FakeDatabase implements RemoteDatabase {
-  /** The number of documents that queries and listeners have returned. */
-  readCount = 0;
+  /** Everything that queries and listeners have returned. */
+  readonly readRecords: DocumentRecord[] = [];
   /** Awaited before a request reaches the server, and before its reply returns. False loses it. */
   transmit: (direction: 'request' | 'reply') => boolean | Promise<boolean> = () => true;
   private readonly listeners = new Set<FakeListener>();
@@ -107,6 +107,11 @@ class FakeDatabase implements RemoteDatabase {
     this.deliverSnapshots();
   }
 
+  delayReplies(delayMs: number): void {
+    this.transmit = (direction) =>
+      direction === 'request' || new Promise((resolve) => setTimeout(() => resolve(true), delayMs));
+  }
+
   failListeners(): void {
     const listeners = [...this.listeners];
     this.listeners.clear();
@@ -131,7 +136,7 @@ class FakeDatabase implements RemoteDatabase {
   readPage(query: SyncQuery, after: PagePosition | null, pageSize: number) {
     return this.sendRequest(() => {
       const page = this.server.runQuery(query, after).slice(0, pageSize);
-      this.readCount += page.length;
+      this.readRecords.push(...page);
       return { status: 'ok', data: page };
     });
   }
@@ -157,7 +162,11 @@ class FakeDatabase implements RemoteDatabase {
     });
   }
 
-  async reconnect() {}
+  async reconnect() {
+    const { isReachable } = this;
+    this.setReachable(false);
+    this.setReachable(isReachable);
+  }
 
   private async sendRequest<Data>(handle: () => RemoteResult<Data>): Promise<RemoteResult<Data>> {
     if (!(await this.transmit('request')) || !this.isReachable) return { status: 'unavailable' };
@@ -184,6 +193,7 @@ class FakeDatabase implements RemoteDatabase {
     if (listener.isCurrent && records.length === 0) return;
     listener.isCurrent = true;
     records.forEach((record) => listener.deliveredRecords.add(record));
+    this.readRecords.push(...records);
     listener.observer.onSnapshot(records);
   }
 }

@@ -24,6 +24,7 @@ import {
 } from 'firebase/firestore';
 
 import type { CollectionName, DocumentRecord } from '../../domain/documents/collections';
+import type { SyncFields } from '../../domain/documents/fields';
 import { setSyncFields } from '../../domain/sync/pendingRecords';
 import type { SyncQuery } from '../../domain/sync/syncQueries';
 import type {
@@ -49,7 +50,7 @@ function decodeRecord<C extends CollectionName>(
   return { collection: name, document } as DocumentRecord<C>;
 }
 
-function encodeRecord({ document }: DocumentRecord): DocumentData {
+export function encodeDocument(document: SyncFields): DocumentData {
   const { sync_error: _syncError, ...fields } = document;
   return { ...fields, synced_at: serverTimestamp() };
 }
@@ -152,7 +153,7 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
               const stored = snapshot?.exists() ? decodeRecord(record.collection, snapshot) : null;
               const merged = stored ? merge(stored, record) : record;
               if (merged === stored) return stored;
-              transaction.set(getReference(merged), encodeRecord(merged));
+              transaction.set(getReference(merged), encodeDocument(merged.document));
               // The reply to a commit does not expose the server's timestamp.
               return setSyncFields(merged, { synced_at: Date.now() });
             });

@@ -73,7 +73,7 @@ export class QueryMirror {
     const minSyncedAt = Math.max((this.checkpoint?.cursor ?? 0) - CURSOR_OVERLAP_MS, 0);
     this.unsubscribe = this.context.services.database.watchQuery(this.query, minSyncedAt, {
       onSnapshot: (records) => {
-        void this.storeRecords(records, null);
+        if (records.length > 0) void this.storeRecords(records, null);
         this.setStatus('listening');
       },
       onError: () => this.setStatus('failed'),

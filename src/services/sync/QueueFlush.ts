@@ -2,16 +2,14 @@ import type { DocumentKey, DocumentRecord } from '../../domain/documents/collect
 import {
   findPendingVersion,
   listPendingRecords,
-  setSyncFields,
   type WritableRecord,
 } from '../../domain/sync/pendingRecords';
-import { findUploadRestriction, getRefusalReason } from '../../domain/sync/refusals';
+import { findUploadRestriction } from '../../domain/sync/refusals';
 import { splitIntoBatches } from '../../domain/sync/splitIntoBatches';
+import { dequeueRefusedRecord } from './dequeueRefusedRecord';
 import { needsCallable, sendRecords } from './sendRecords';
 import { storeServerRecords } from './storeServerRecords';
 import type { SyncContext } from './syncContext';
-
-const MAX_REVERTED_RECORD_COUNT = 50;
 
 /**
  * One attempt to upload the documents that are pending when it starts. A method resolves to false
@@ -75,7 +73,7 @@ export class QueueFlush {
   private async handleRefusal(batch: readonly WritableRecord[]): Promise<boolean> {
     if (!(await this.confirmUploadAccess())) return false;
     const [firstRecord] = batch;
-    if (firstRecord && batch.length === 1) return this.dequeueRefusedRecord(firstRecord);
+    if (firstRecord && batch.length === 1) return this.handleRefusedRecord(firstRecord);
 
     // Halving finds one refused document among hundreds in a few requests.
     const middleIndex = Math.ceil(batch.length / 2);
@@ -101,28 +99,15 @@ export class QueueFlush {
     return findUploadRestriction(replica.getState()) === null;
   }
 
-  private async dequeueRefusedRecord(record: WritableRecord): Promise<boolean> {
-    const { services, replica, syncStore } = this.context;
+  private async handleRefusedRecord(record: WritableRecord): Promise<boolean> {
+    const { services, replica } = this.context;
     const { collection, document } = record;
     const stored = await services.database.readDocument({ collection, id: document.id });
     if (stored.status === 'unavailable' || this.isCancelled) return false;
 
-    const state = replica.getState();
-    if (findPendingVersion(state.tables, record)?.document !== document) return true;
-    const storedRecord = stored.status === 'ok' ? stored.data : undefined;
-    const reason = getRefusalReason(record, storedRecord?.document, { ...state, now: Date.now() });
-    const refusedRecord = setSyncFields(record, { sync_error: reason });
-    syncStore.setState({ lastRefusedRecord: refusedRecord });
-
-    // Tracked time and new documents exist nowhere else, so they stay on the device.
-    if (collection === 'timeEntries' || !storedRecord) {
-      void state.putDocuments([refusedRecord]);
-    } else {
-      void state.putDocuments([storedRecord]);
-      syncStore.setState(({ revertedRecords }) => ({
-        revertedRecords: [...revertedRecords, refusedRecord].slice(-MAX_REVERTED_RECORD_COUNT),
-      }));
-    }
+    // A version that was edited meanwhile gets its own attempt.
+    if (findPendingVersion(replica.getState().tables, record)?.document === document)
+      dequeueRefusedRecord(this.context, record, stored.status === 'ok' ? stored.data : undefined);
     return true;
   }
 }

@@ -6,10 +6,11 @@ import {
 import { findUploadRestriction } from '../../domain/sync/refusals';
 import { getAccessLevel, listForbiddenKeys, listSyncQueries } from '../../domain/sync/syncQueries';
 import { retainCheckpoints } from './checkpoints';
+import { persistSyncState } from './persistSyncState';
 import { RetryTimer } from './RetryTimer';
 import { stopExtraTimers } from './storeServerRecords';
 import type { Replica, ReplicaState, SyncContext, SyncServices } from './syncContext';
-import { createSyncStore, persistSyncStore } from './syncState';
+import { createSyncStore } from './syncState';
 import { WorkspaceMirror } from './WorkspaceMirror';
 import { WriteQueue } from './WriteQueue';
 
@@ -34,14 +35,14 @@ export class SyncEngine {
 
   /** Starts once the device's history is loaded: an unread pending edit could be overwritten. */
   async start(): Promise<void> {
-    const { member, loadHistory, setHistoryDownloading } = this.replica.getState();
+    const { loadHistory, setHistoryDownloading } = this.replica.getState();
     this.isStopped = false;
     setHistoryDownloading(true);
     await loadHistory();
-    await persistSyncStore(this.syncStore, this.services.storage, member);
     if (this.isStopped || this.mirror) return;
 
     this.unsubscribeFunctions = [
+      persistSyncState(this.context),
       this.replica.subscribe((state, previousState) =>
         this.handleReplicaChange(state, previousState),
       ),
@@ -64,6 +65,7 @@ export class SyncEngine {
   /** Retries the listeners and the queue without waiting for any backoff or timeout. */
   async retryNow(): Promise<void> {
     if (!this.mirror || !this.services.connectivity.isOnline()) return;
+    this.syncStore.setState(({ isOffline }) => ({ isConnecting: !isOffline }));
     await this.services.database.reconnect();
     if (this.mirror?.isStarting() || this.mirror?.hasFailure()) {
       this.mirrorRetryTimer.reset();
@@ -73,12 +75,13 @@ export class SyncEngine {
     this.writeQueue.requestFlush();
   }
 
-  /** Returns the documents that have a `sync_error` to the queue. */
+  /** Returns the documents that have a `sync_error` to the queue, and flushes it. */
   retryRefusedWrites(): void {
     const { tables, putDocuments } = this.replica.getState();
-    void putDocuments(
-      listRefusedRecords(tables).map((record) => setSyncFields(record, { sync_error: null })),
+    const records = listRefusedRecords(tables).map((record) =>
+      setSyncFields(record, { sync_error: null }),
     );
+    if (records.length > 0) void putDocuments(records);
     this.writeQueue.requestFlush();
   }
 
@@ -132,8 +135,8 @@ export class SyncEngine {
   private handleReplicaChange(state: ReplicaState, previousState: ReplicaState): void {
     if (getAccessLevel(state.member) !== getAccessLevel(previousState.member))
       this.applyAccessLevel();
-    if (state.lastEdits !== previousState.lastEdits || state.workspace !== previousState.workspace)
-      this.writeQueue.requestFlush();
+    if (state.workspace.plan !== previousState.workspace.plan) this.retryRefusedWrites();
+    if (state.lastEdits !== previousState.lastEdits) this.writeQueue.requestFlush();
   }
 
   private handleConnectivityChange(): void {
@@ -160,6 +163,7 @@ export class SyncEngine {
     const isDownloadComplete = mirror.isDownloadComplete();
     this.syncStore.setState({
       isOffline,
+      isConnecting: mirror.isStarting() && !isOffline,
       isDownloadComplete,
       download: mirror.getDownloadProgress(),
     });

@@ -20,6 +20,8 @@ export function needsCallable(
 }
 
 function mergeRecords(stored: WritableRecord, incoming: WritableRecord): WritableRecord {
+  // The rules refuse this write. A merge would overwrite the other workspace's document.
+  if (stored.document.workspace_id !== incoming.document.workspace_id) return incoming;
   // Two admins can create the same rate. The reply tells the second one who owns it.
   if (getOwnerId(stored) !== getOwnerId(incoming)) return stored;
   const document = mergeWrite(stored.collection, stored.document, incoming.document);

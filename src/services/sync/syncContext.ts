@@ -7,10 +7,12 @@ import type { SyncStore } from './syncState';
 export interface ReplicaState extends Omit<ChangeContext, 'now'> {
   lastEdits: readonly unknown[];
   unreadablePartitionCount: number;
+  preferences: Readonly<Record<string, unknown>>;
   applyChanges(changes: readonly Change[]): ChangeResult;
   putDocuments(records: readonly DocumentRecord[]): Promise<boolean>;
   removeDocuments(keys: readonly DocumentKey[]): Promise<boolean>;
   flushStorage(): Promise<boolean>;
+  setPreference<T>(preference: { key: string; defaultValue: T }, value: T): Promise<boolean>;
   loadHistory(): Promise<void>;
   setHistoryDownloading(isDownloading: boolean): void;
 }
@@ -21,7 +23,7 @@ export interface Replica {
   subscribe(listener: (state: ReplicaState, previousState: ReplicaState) => void): () => void;
 }
 
-export type SyncServices = Pick<Services, 'storage' | 'connectivity' | 'database' | 'callFunction'>;
+export type SyncServices = Pick<Services, 'connectivity' | 'database' | 'callFunction'>;
 
 /** What the parts of one sync engine share. */
 export interface SyncContext {

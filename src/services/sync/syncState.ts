@@ -1,10 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import type { WritableRecord } from '../../domain/sync/pendingRecords';
-import { createSerialQueue } from '../serialQueue';
-import { getUserKeyPrefix, type KeyValueStorage } from '../storage/keyValueStorage';
-import { readVersionedValue, writeVersionedValue } from '../storage/versionedValue';
 import type { PagePosition } from './remoteDatabase';
 
 /** How much of one query's results the device has stored. */
@@ -21,7 +17,7 @@ export interface TransferProgress {
 }
 
 /** The part of the state that outlives a restart. */
-interface StoredSyncState {
+export interface StoredSyncState {
   /** By query key. */
   checkpoints: Readonly<Record<string, Checkpoint>>;
   /** The store's `unreadablePartitionCount` at the last launch. */
@@ -36,6 +32,8 @@ interface StoredSyncState {
 export interface SyncState extends StoredSyncState {
   /** The device has no network, the server cannot be reached, or a listener has failed. */
   isOffline: boolean;
+  /** True after a launch or reconnect, until other devices' changes arrive or `isOffline` is set. */
+  isConnecting: boolean;
   isDownloadComplete: boolean;
   /** Null unless a first download of more than one page is under way. */
   download: TransferProgress | null;
@@ -55,35 +53,11 @@ export function createSyncStore(): SyncStore {
     revertedRecords: [],
     cappedEntryIds: [],
     isOffline: false,
+    isConnecting: true,
     isDownloadComplete: false,
     download: null,
     upload: null,
     hasUploadFailure: false,
     lastRefusedRecord: null,
   }));
-}
-
-function pickStoredState(state: SyncState): StoredSyncState {
-  const { checkpoints, unreadablePartitionCount, lastSyncAt, revertedRecords, cappedEntryIds } =
-    state;
-  return { checkpoints, unreadablePartitionCount, lastSyncAt, revertedRecords, cappedEntryIds };
-}
-
-/** Loads the stored part of `syncStore`, and from then on saves each change to it. */
-export async function persistSyncStore(
-  syncStore: SyncStore,
-  storage: KeyValueStorage,
-  member: { user_id: string; workspace_id: string },
-): Promise<void> {
-  const key = `${getUserKeyPrefix(member.user_id)}sync/${member.workspace_id}`;
-  const enqueue = createSerialQueue();
-
-  // A failed read or write leaves older checkpoints or none, which only repeats a download.
-  const storedState = await readVersionedValue(storage, key).catch(() => null);
-  syncStore.setState({ ...(storedState as StoredSyncState | null) });
-  syncStore.subscribe((state, previousState) => {
-    const value = pickStoredState(state);
-    if (!shallow(value, pickStoredState(previousState)))
-      enqueue(() => writeVersionedValue(storage, key, value)).catch(() => undefined);
-  });
 }
