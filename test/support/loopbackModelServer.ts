@@ -30,8 +30,8 @@ export function buildStructuredCompletion(reply: object): ModelResponse {
   return buildCompletion({ content: JSON.stringify(reply) });
 }
 
-/** Starts an OpenAI-compatible server on a free loopback port. */
-export async function startLoopbackModelServer() {
+/** Starts an OpenAI-compatible server on the loopback interface. Port 0 selects a free port. */
+export async function startLoopbackModelServer(port = 0) {
   const requests: RecordedRequest[] = [];
   let responses: ModelResponse[] = [];
 
@@ -46,7 +46,7 @@ export async function startLoopbackModelServer() {
     if (body !== undefined) response.write(typeof body === 'string' ? body : JSON.stringify(body));
     if (!isUnfinished) response.end();
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(port, '127.0.0.1'), 'listening');
   const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`;
 
   return {

@@ -11,7 +11,7 @@ import { usePrompt, usePromptReply } from '../../hooks/usePrompt';
 import { isItemPending, type RewriteBatchItem } from '../../store/createRewriteBatch';
 import type { RootScreenProps } from '../../types/routes';
 
-export function RewriteAllSheet({ route }: RootScreenProps<'RewriteAll'>) {
+export function RewriteAllSheet({ route, navigation }: RootScreenProps<'RewriteAll'>) {
   const { t } = useTranslation();
   const sendReply = usePromptReply(route);
   const openPrompt = usePrompt();
@@ -24,6 +24,7 @@ export function RewriteAllSheet({ route }: RootScreenProps<'RewriteAll'>) {
   const mismatchedCount = items.filter(({ outcome }) => outcome.status === 'mismatched').length;
 
   async function handleEdit(item: RewriteBatchItem, proposal: string) {
+    if (!navigation.isFocused()) return;
     const text = await openPrompt('RewriteEditor', { original: item.input.text, proposal });
     if (text !== undefined) await acceptProposals([{ item, text }]);
   }

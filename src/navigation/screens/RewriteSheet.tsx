@@ -15,7 +15,7 @@ import { Typography } from '../../components/UI/Typography';
 import { usePrompt, usePromptReply } from '../../hooks/usePrompt';
 import type { RootScreenProps } from '../../types/routes';
 
-export function RewriteSheet({ route }: RootScreenProps<'Rewrite'>) {
+export function RewriteSheet({ route, navigation }: RootScreenProps<'Rewrite'>) {
   const { t } = useTranslation();
   const sendReply = usePromptReply(route);
   const openPrompt = usePrompt();
@@ -28,6 +28,8 @@ export function RewriteSheet({ route }: RootScreenProps<'Rewrite'>) {
   );
 
   async function handleEdit() {
+    // The second tap of a double tap arrives when the editor is already open.
+    if (!navigation.isFocused()) return;
     const editedText = await openPrompt('RewriteEditor', { original, proposal });
     if (editedText !== undefined) sendReply(editedText);
   }

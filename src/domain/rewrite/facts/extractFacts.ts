@@ -1,5 +1,5 @@
 import { readCodeSymbol, readTicketId, readUrl, readVerbatimIdentifier } from './identifierReaders';
-import { readCardinal, readPlainText } from './numberWordReaders';
+import { readCardinal, readMonthName, readPlainText } from './numberWordReaders';
 import {
   readClockTime,
   readDate,
@@ -22,6 +22,7 @@ const TOKEN_READERS: readonly TokenReader[] = [
   readTicketId,
   readCodeSymbol,
   readCardinal,
+  readMonthName,
 ];
 
 /** Replaces typographic and non-Latin variants with ASCII. Every character keeps its index. */

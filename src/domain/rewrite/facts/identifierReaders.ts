@@ -21,6 +21,10 @@ const VERBATIM_PATTERNS = [
   /(?:feature|feat|fix|bugfix|hotfix|chore)\/\w{1,40}(?:-\w+)+/iy,
   // A file or host name with hyphens.
   /(?:\w{1,30}-){1,6}\w{1,30}(?:\.[a-z]{2,12}){1,3}\b/iy,
+  // A hidden file.
+  /(?<![^\s("'`“])\.[a-z]{3,}(?:\.\w+)*/iy,
+  // The pre-release label of a version.
+  /(?<=\d-)(?:alpha|beta|rc)\b/iy,
   // A command-line flag.
   /(?<![\w-])--[a-z]+(?:-[a-z\d]+)*/iy,
   // A commit hash or UUID, and a colour.
@@ -40,6 +44,7 @@ const PRODUCT_ALIASES = new Map(
     'vue.js': ['vue', 'vuejs'],
     postgresql: ['postgres', 'pg', 'psql'],
     mongodb: ['mongo'],
+    macos: ['mac', 'osx'],
     graphql: ['gql'],
     github: ['gh'],
     wordpress: ['wp'],
@@ -107,7 +112,9 @@ function isCodeSymbol(symbol: string): boolean {
   if (/\d|[a-z]_+[a-z]|^__[a-z]/i.test(symbol)) return true;
   // Shorter mixed-case words are abbreviations such as "SaaS" and "GmbH".
   if (symbol.length > 4 && /[a-z][A-Z]|^[A-Z]{3,}[a-z]{4}/.test(symbol)) return true;
-  const isAbbreviation = /^[a-z](?:\.[a-z]{1,2})+$|^ph\.d$/i.test(symbol);
+  const isAbbreviation = /^[a-z](?:\.[a-z]{1,2})+$|^(?:ph|etc|vs|approx|incl|tel|bzw|inkl)\./i.test(
+    symbol,
+  );
   const isSentenceBoundary = /^[a-z]+\.[A-Z][a-z]+$/.test(symbol);
   return /[.:]/.test(symbol) && !isAbbreviation && !isSentenceBoundary;
 }

@@ -8,7 +8,7 @@ function indexByWord(wordsByValue: Record<number, string>): Map<string, number> 
   );
 }
 
-export const CARDINALS = indexByWord({
+const SIMPLE_CARDINALS = indexByWord({
   0: 'zero zéro cero',
   1: 'one eins uno jeden один одна одну',
   1.5: 'anderthalb eineinhalb anderhalf',
@@ -31,10 +31,8 @@ export const CARDINALS = indexByWord({
   18: 'eighteen achtzehn dieciocho diciotto dezoito achttien',
   19: 'nineteen neunzehn diecinueve diciannove dezenove negentien',
   20: 'twenty zwanzig vingt veinte venti vinte twintig',
-  25: 'fünfundzwanzig veinticinco venticinque vijfentwintig',
   30: 'thirty dreißig trente treinta trenta trinta dertig',
   40: 'forty vierzig quarante cuarenta quaranta quarenta veertig',
-  45: 'fünfundvierzig quarantacinque vijfenveertig',
   50: 'fifty fünfzig cinquante cincuenta cinquanta cinquenta vijftig',
   60: 'sixty sechzig soixante sesenta sessanta sessenta zestig',
   70: 'seventy siebzig setenta settanta zeventig',
@@ -44,6 +42,34 @@ export const CARDINALS = indexByWord({
   1000: 'thousand tausend eintausend mille mil duizend',
   1_000_000: 'million millionen millones milioni milhões miljoen',
 });
+
+/** Returns `template` with `*` replaced by each of `digitWords`, which are the words for 1 to 9. */
+function listCompounds(template: string, digitWords: string, getValue: (digit: number) => number) {
+  return digitWords
+    .split(' ')
+    .map((word, index) => [template.replace('*', word), getValue(index + 1)] as const);
+}
+
+const GERMAN_DIGITS = 'ein zwei drei vier fünf sechs sieben acht neun';
+const GERMAN_TENS = 'zwanzig dreißig vierzig fünfzig sechzig siebzig achtzig neunzig'.split(' ');
+
+export const CARDINALS = new Map([
+  ...SIMPLE_CARDINALS,
+  ...GERMAN_TENS.flatMap((tens, index) =>
+    listCompounds(`*und${tens}`, GERMAN_DIGITS, (digit) => 20 + index * 10 + digit),
+  ),
+  ...listCompounds('*hundert', GERMAN_DIGITS, (digit) => digit * 100),
+  ...listCompounds(
+    'veinti*',
+    'uno dós trés cuatro cinco séis siete ocho nueve',
+    (digit) => 20 + digit,
+  ),
+  ...listCompounds(
+    'vent*',
+    'uno idue itré iquattro icinque isei isette otto inove',
+    (digit) => 20 + digit,
+  ),
+]);
 
 /** Cardinals that are also a pronoun, a name or an ordinary word in one of the languages. */
 export const AMBIGUOUS_CARDINALS = new Set(
@@ -55,6 +81,7 @@ export const AMBIGUOUS_CARDINALS = new Set(
 
 /** Words that can replace a numeral ("2nd", "2x") but often count nothing ("a second look"). */
 export const IMPLIED_NUMBERS = indexByWord({
+  0.25: 'quarter',
   0.5: 'half halbe halben demi demie media medio mezza meia',
   1: 'first once single erste ersten erster einmal premier première primer primero primera primo prima primeiro primeira eerste 一',
   2: 'second twice both double pair zweite zweiten zweiter zweimal beide beiden deuxième segundo segunda secondo seconda tweede 二 两',

@@ -6,7 +6,7 @@ const CLOCK_TIME_PATTERN =
   /(\d\d?)(?::(\d\d)|(?:\.(\d\d))?(?= ?[ap]\.?m\b))(?: ?([ap])\.?m\b)?(?!\d)/iy;
 /** An abbreviated label that a rewrite may spell out: "v2.1", "ch3", "p.12", "Q3", "x2". */
 const LABELLED_NUMBER_PATTERN =
-  /(?:v|ver|rev|ch|kap|pp?|pg|pt|no|nr|ep|fig|rm|wk|kw|q|r|x)\.?(\d+(?:\.\d+)*)(?!\w|\.\d)/iy;
+  /(?:(?:v|ver|rev|ch|kap|pp?|pg|pt|no|nr|ep|fig|inv|rm|rnd|wk|kw|q|r|x)\.?|(?:phase|step|top|on|to)-?)(\d+(?:\.\d+)*)(?!\w|\.\d)/iy;
 const NUMERAL_PATTERN =
   /\d{1,3}(?:[ ']\d{3}){1,4}(?:[.,]\d+)?(?!\d)|\d+(?:[.,]\d+)*|(?<=^|[ $€£])\.\d+/y;
 const GROUPED_NUMERAL_PATTERN = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d+)?$/;
@@ -73,7 +73,7 @@ export function readLabelledNumber(text: string, index: number): Token | null {
   if (!spelling || !numeral) return null;
   return {
     end: index + spelling.length,
-    keys: [spelling.toLowerCase(), normalizeNumeral(numeral)],
+    keys: [spelling.toLowerCase().replace('-', ''), normalizeNumeral(numeral)],
   };
 }
 

@@ -2,7 +2,7 @@ import { matchAt, type Quantity } from './token';
 
 /** Units that are part of the fact: "$500" matches neither "€500" nor "500". */
 const AMOUNT_UNITS = {
-  USD: '$|us$|usd|dollar|dollars|us dollars|us-dollar|dólar|dólares|dollari|долларов|ドル|美元',
+  USD: '$|us$|usd|dollar|dollars|bucks|us dollars|us-dollar|dólar|dólares|dollari|долларов|ドル|美元',
   EUR: '€|eur|euro|euros|евро|ユーロ|欧元',
   GBP: '£|gbp|pound|pounds|quid|pfund|libras|sterline',
   JPY: '¥|jpy|yen|円',
@@ -33,6 +33,7 @@ const MEASUREMENT_UNITS = {
   millimetre: 'mm|millimetres|millimeters',
   centimetre: 'cm|centimetres|centimeters',
   metre: 'm|metre|metres|meter|meters|mètres|metros|metri',
+  squareMetre: 'm2|m²|qm|sqm',
   kilometre: 'km|kilometres|kilometers|kilometer',
   foot: 'ft|foot|feet',
   mile: 'mile|miles',
@@ -65,6 +66,7 @@ const UNIT_ALTERNATIVES = [...UNITS_BY_SPELLING.keys()]
   .join('|')
   .replace(/[$.]/g, '\\$&');
 const UNIT_PATTERN = new RegExp(`(?:${UNIT_ALTERNATIVES})(?![a-zß-öø-žа-я])|[%€]`, 'iy');
+const UNIT_SEPARATOR_PATTERN = /[.,]- ?|[ -]/y;
 
 /** Returns the unit whose spelling starts at `index` of `text`, or null. */
 export function readUnit(text: string, index: number): { units: string[]; end: number } | null {
@@ -77,11 +79,11 @@ export function isCurrency(unit: string): boolean {
   return unit in AMOUNT_UNITS && unit !== 'percent';
 }
 
-/** Returns the unit after a number that ends at `numberEnd`: "2h", "2 hours" or "2-hour". */
+/** Returns the unit after a number that ends at `numberEnd`: "2h", "2-hour" or "500,- €". */
 export function readUnitAfter(text: string, numberEnd: number): ReturnType<typeof readUnit> {
-  const isSeparated = /[ -]/.test(text.charAt(numberEnd));
-  const unit = readUnit(text, isSeparated ? numberEnd + 1 : numberEnd);
-  if (!unit || !isSeparated) return unit;
+  const separator = matchAt(UNIT_SEPARATOR_PATTERN, text, numberEnd)?.[0] ?? '';
+  const unit = readUnit(text, numberEnd + separator.length);
+  if (!unit || separator === '') return unit;
   // In "2 $50 vouchers", "2 H1 tags" and "2 d'entre eux" the spelling belongs to the next token.
   return /\d|'[^ ]/y.test(text.slice(unit.end, unit.end + 2)) ? null : unit;
 }
