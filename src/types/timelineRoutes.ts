@@ -1,3 +1,10 @@
-export type TimelineRoutes = Record<never, never>;
+import type { PromptParams } from './prompt';
 
-export type TimelineResults = Record<never, never>;
+export type TimelineRoutes = {
+  MonthPicker: PromptParams<{ selectedDate: string; title?: string }>;
+  SplitEntry: { entryId: string };
+};
+
+export type TimelineResults = {
+  MonthPicker: { date: string };
+};

@@ -1,0 +1,47 @@
+import dayjs from 'dayjs';
+import { View } from 'react-native';
+
+import type { PaletteColor } from '../../theme/palettes';
+import { RADII } from '../../theme/tokens';
+import { defineStyles } from '../../theme/useTheme';
+import { Typography } from '../UI/Typography';
+import { MAX_COMPACT_FONT_SCALE } from './gridDimensions';
+
+const BADGE_DIAMETER = 32;
+
+interface DateBadgeProps {
+  date: string;
+  isSelected: boolean;
+  isToday: boolean;
+  color?: PaletteColor;
+}
+
+/** The day of the month: filled when it is selected, and outlined when it is today. */
+export function DateBadge({ date, isSelected, isToday, color = 'text' }: DateBadgeProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, isToday && styles.today, isSelected && styles.selected]}>
+      <Typography
+        weight={isSelected || isToday ? 'semibold' : 'medium'}
+        color={isSelected ? 'onPrimary' : color}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {dayjs(date).date()}
+      </Typography>
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  badge: {
+    width: BADGE_DIAMETER,
+    height: BADGE_DIAMETER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: RADII.pill,
+  },
+  today: { borderColor: palette.primary },
+  selected: { borderColor: palette.primary, backgroundColor: palette.primary },
+}));

@@ -1,0 +1,40 @@
+import { FONT_FAMILIES, RADII, SPACING, TEXT_STYLES } from '../../theme/tokens';
+import { defineStyles } from '../../theme/useTheme';
+import { BLOCK_RADIUS } from './gridDimensions';
+
+const GRIP_WIDTH = 20;
+const ACCENT_WIDTH = 3;
+
+/** The look of a block, shared with the preview that stands in for it during a drag. */
+export const useBlockStyles = defineStyles(() => ({
+  /** The block's exact frame. Its padding separates blocks that touch. */
+  slot: { position: 'absolute', paddingRight: SPACING.xxs, paddingBottom: 1, overflow: 'hidden' },
+  block: {
+    flex: 1,
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.xs,
+    borderLeftWidth: ACCENT_WIDTH,
+    borderRadius: BLOCK_RADIUS,
+  },
+  shortBlock: { justifyContent: 'center', paddingTop: 0, borderRadius: BLOCK_RADIUS - 4 },
+  openStart: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openEnd: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  title: {
+    ...TEXT_STYLES.label,
+    fontSize: 13,
+    fontFamily: FONT_FAMILIES.semibold,
+    letterSpacing: -0.1,
+  },
+  detail: { ...TEXT_STYLES.label, fontFamily: FONT_FAMILIES.regular, letterSpacing: 0 },
+  grip: {
+    position: 'absolute',
+    left: '50%',
+    width: GRIP_WIDTH,
+    height: 2,
+    marginLeft: -GRIP_WIDTH / 2,
+    borderRadius: RADII.pill,
+    opacity: 0.55,
+  },
+  startGrip: { top: 1 },
+  endGrip: { bottom: 1 },
+}));

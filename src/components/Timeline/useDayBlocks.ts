@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+
+import { getDayRange } from '../../domain/time/days';
+import { MS_PER_MINUTE } from '../../domain/time/units';
+import { getLayoutTime, type layoutDayBlocks } from '../../domain/timeline/layoutBlocks';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useClockValue } from '../../hooks/useClock';
+import { useOwnEntries } from '../../hooks/useOwnEntries';
+import { useLineDurationMs } from './zoomPreference';
+
+/** Returns the user's blocks on `date` under `layoutBlocks`, and what drawing them needs. */
+export function useDayBlocks(date: string, layoutBlocks: typeof layoutDayBlocks) {
+  const day = useMemo(() => getDayRange(date), [date]);
+  const { entries } = useOwnEntries(day);
+  const projects = useAppStore((state) => state.tables.projects.toMap());
+  const lineDurationMs = useLineDurationMs();
+  const now = useClockValue(MS_PER_MINUTE, (time) => getLayoutTime(entries, day, time));
+  const blocks = useMemo(
+    () => layoutBlocks(entries, day, { now, lineDurationMs }),
+    [layoutBlocks, entries, day, now, lineDurationMs],
+  );
+  return { day, blocks, projects, lineDurationMs };
+}

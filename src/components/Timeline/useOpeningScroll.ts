@@ -1,0 +1,59 @@
+import { useLayoutEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { getYAfter } from '../../domain/drag/geometry';
+import type { TimeRange } from '../../domain/time/ranges';
+import { getOpeningPosition } from '../../domain/timeline/openingPosition';
+import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
+import { selectOwnEntries } from '../../store/selectors';
+import type { GridViewport } from './gestures/useGridViewport';
+import { useStableCallback } from './gestures/useStableCallback';
+
+const ENTRY_TOP_MARGIN = 40;
+/** People log what they have done, so most of the screen shows the time before now. */
+const NOW_WINDOW_FRACTION = 0.42;
+
+/** Scrolls to now or to the first entry, once for each page that opens. `range` is the page's time. */
+export function useOpeningScroll(viewport: GridViewport, range: TimeRange) {
+  const { scrollView, scrollOffset, pixelsPerHour, height } = viewport;
+  const store = useAppStoreApi();
+  const windowHeight = useWindowDimensions().height;
+  const isLoaded = useAppStore((state) => state.isRangeLoaded(range));
+  const openedStartRef = useRef<number | null>(null);
+  const isSwipeRef = useRef(false);
+
+  const scrollToOpening = useStableCallback(() => {
+    const isSwipe = isSwipeRef.current;
+    const entries = selectOwnEntries(store.getState(), range);
+    const { clockTimeMs, isNow, entryClockTimesMs } = getOpeningPosition(
+      entries,
+      range,
+      Date.now(),
+    );
+    const getY = (timeMs: number) => getYAfter(timeMs, pixelsPerHour.get());
+    const isVisible = (y: number) =>
+      y > scrollOffset.get() && y < scrollOffset.get() + height.get();
+
+    // A swipe keeps the hours in view, unless that would hide all of the new page's entries.
+    if (isSwipe && (entries.length === 0 || entryClockTimesMs.map(getY).some(isVisible))) return;
+    const topMargin = isNow ? windowHeight * NOW_WINDOW_FRACTION : ENTRY_TOP_MARGIN;
+    scrollView.current?.scrollTo({
+      y: Math.max(0, getY(clockTimeMs) - topMargin),
+      animated: isSwipe,
+    });
+  });
+
+  useLayoutEffect(() => {
+    // Layout effects also run again when the tab returns.
+    if (!isLoaded || openedStartRef.current === range.start) return;
+    openedStartRef.current = range.start;
+    scrollToOpening();
+    isSwipeRef.current = false;
+  }, [isLoaded, range.start, scrollToOpening]);
+
+  function markNextOpeningAsSwipe() {
+    isSwipeRef.current = true;
+  }
+
+  return { scrollToOpening, markNextOpeningAsSwipe };
+}
