@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { getRefusalMessage } from '../Sync/getRefusalMessage';
 import { Notice } from '../UI/Notice';
 
 interface SyncErrorNoticeProps {
@@ -9,5 +10,11 @@ interface SyncErrorNoticeProps {
 export function SyncErrorNotice({ syncError }: SyncErrorNoticeProps) {
   const { t } = useTranslation();
   if (!syncError) return null;
-  return <Notice tone="danger" icon="cloud-offline-outline" message={t('entry.notSyncedNotice')} />;
+  return (
+    <Notice
+      tone="danger"
+      icon="cloud-offline-outline"
+      message={t('syncRefusal.kept', { reason: getRefusalMessage(syncError) })}
+    />
+  );
 }
