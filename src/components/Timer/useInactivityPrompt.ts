@@ -1,11 +1,13 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { MS_PER_SECOND } from '../../domain/time/units';
 import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
 import { useClockValue } from '../../hooks/useClock';
+import { useHasFeature } from '../../hooks/useFeature';
 import { usePrompt } from '../../hooks/usePrompt';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
+import { useSyncState } from '../../hooks/useSyncEngine';
 import { useTimerActions } from '../../hooks/useTimerActions';
 import { selectRunningEntry } from '../../store/selectors';
 import { recordInteraction, resetInactivity, selectIdleSchedule } from '../../store/timerActivity';
@@ -21,6 +23,10 @@ export function useInactivityPrompt(entryId: string): void {
   const { stopTimer, continueEntry } = useTimerActions();
   const promptAt = useAppStore((state) => selectIdleSchedule(state)?.promptAt ?? Infinity);
   const isDue = useClockValue(MS_PER_SECOND, (now) => now >= promptAt);
+  const hasSync = useHasFeature('sync');
+  // Until sync has connected or failed, another device may already have stopped the timer.
+  const isAwaitingSync = useSyncState((state) => hasSync && state.isConnecting);
+  const isOpenRef = useRef(false);
 
   // A screen reader activates controls without touches, so navigation counts as interaction too.
   useEffect(
@@ -30,7 +36,9 @@ export function useInactivityPrompt(entryId: string): void {
 
   useEffect(() => {
     async function askAboutIdleTime() {
+      isOpenRef.current = true;
       const answer = await openPrompt('Inactivity', { entryId });
+      isOpenRef.current = false;
       const entry = selectRunningEntry(store.getState());
       const schedule = selectIdleSchedule(store.getState());
       if (entry?.id !== entryId || !schedule) return;
@@ -41,9 +49,9 @@ export function useInactivityPrompt(entryId: string): void {
       if (isStopped && answer === 'discardAndContinue') await continueEntry(entry);
     }
 
-    if (!isDue) return undefined;
+    if (!isDue || isAwaitingSync || isOpenRef.current) return undefined;
     // At launch this effect runs before the navigator accepts actions.
     const timer = setTimeout(askAboutIdleTime);
     return () => clearTimeout(timer);
-  }, [isDue, entryId, store, openPrompt, stopTimer, continueEntry]);
+  }, [isDue, isAwaitingSync, entryId, store, openPrompt, stopTimer, continueEntry]);
 }
