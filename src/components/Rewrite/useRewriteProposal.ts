@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 
 import type { CallResult } from '../../domain/callables/callable';
-import type { RewriteStyle } from '../../domain/documents/client';
 import { useAppStoreApi } from '../../hooks/useAppStore';
 import { buildRewriteInput, saveRewriteStyle } from '../../store/rewriteInput';
 import type { RewriteSource } from '../../types/rewriteRoutes';

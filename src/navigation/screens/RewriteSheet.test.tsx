@@ -1,72 +1,22 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
-  buildClient,
-  buildEntry,
-  buildProject,
-  buildTodo,
-  parseTime,
-} from '../../../test/support/documents';
-import {
   advanceTime,
   navigateTo,
   openTab,
   pressButton,
   pressControl,
-  renderApp,
   typeText,
 } from '../../../test/support/renderApp';
+import {
+  FAILURE,
+  PROPOSAL,
+  delayReply,
+  renderWithNotes,
+} from '../../../test/support/renderWithNotes';
 import { navigationRef } from '../navigationRef';
 
 const NOTE = 'fix nav bug + call';
-const PROPOSAL = 'Fixed the navigation bug and joined a call.';
-const FAILURE = { status: 'failed', reason: 'unavailable' };
-
-function buildReply(text) {
-  return { status: 'ok', data: { text } };
-}
-
-function delayReply(text, delayMs) {
-  return () => new Promise((resolve) => setTimeout(() => resolve(buildReply(text)), delayMs));
-}
-
-/** Launches a Pro workspace whose entries `user1_0`, `user1_1`, ... have `notes` as descriptions. */
-async function renderWithNotes(notes, options = {}) {
-  const app = await renderApp({
-    plan: 'solo_pro',
-    preferences: { aiConsent: true },
-    clients: [buildClient()],
-    projects: [buildProject({ client_id: 'client1', member_ids: ['user1'] })],
-    todos: [buildTodo()],
-    timeEntries: notes.map((description, index) =>
-      buildEntry({
-        id: `user1_${index}`,
-        description,
-        project_id: 'project1',
-        task_id: 'todo1',
-        start: parseTime(`1${index}:00`),
-        end: parseTime(`1${index}:30`),
-      }),
-    ),
-    ...options,
-  });
-  const handleRequest = jest.fn(() => buildReply(PROPOSAL));
-  app.services.functions.handlers.rewriteDescription = handleRequest;
-  return {
-    ...app,
-    handleRequest,
-    listDescriptions: () =>
-      notes.map((_, index) => app.tables.timeEntries.get(`user1_${index}`).description),
-    editDescription: (id, description) =>
-      act(async () =>
-        app.store
-          .getState()
-          .applyChanges([
-            { type: 'update', collection: 'timeEntries', id, fields: { description } },
-          ]),
-      ),
-  };
-}
 
 function openFirstEntry() {
   return navigateTo('EntryEditor', { entryId: 'user1_0' });
@@ -276,69 +226,5 @@ describe('access', () => {
     await pressButton('Rewrite');
 
     expect(screen.getByRole('heading', { name: 'Before you use AI' })).toBeOnTheScreen();
-  });
-});
-
-describe('Rewrite all', () => {
-  function openBatch() {
-    return navigateTo('RewriteAll', { entryIds: ['user1_0', 'user1_1'] });
-  }
-
-  test('one Undo reverts proposals that were accepted singly and together', async () => {
-    const { listDescriptions } = await renderWithNotes(['fix nav', 'call']);
-    await openBatch();
-    fireEvent.press(screen.getAllByRole('button', { name: 'Accept' })[0]);
-    await advanceTime();
-    await pressButton('Accept all');
-    await pressButton('Done');
-    expect(listDescriptions()).toEqual([PROPOSAL, PROPOSAL]);
-
-    await pressButton('Undo');
-
-    expect(listDescriptions()).toEqual(['fix nav', 'call']);
-  });
-
-  test('Accept all leaves out a proposal that changes a fact', async () => {
-    const { listDescriptions } = await renderWithNotes(['fix PROJ-12', 'call']);
-    await openBatch();
-
-    await pressButton('Accept all');
-
-    expect(listDescriptions()).toEqual(['fix PROJ-12', PROPOSAL]);
-  });
-
-  test('Accept all leaves out a note that was edited meanwhile', async () => {
-    const { listDescriptions, editDescription } = await renderWithNotes(['fix nav', 'call']);
-    await openBatch();
-    await editDescription('user1_0', 'other work');
-
-    await pressButton('Accept all');
-
-    expect(listDescriptions()).toEqual(['other work', PROPOSAL]);
-  });
-
-  test('Try again requests only the note that failed', async () => {
-    const { handleRequest } = await renderWithNotes(['fix nav', 'call']);
-    handleRequest.mockReturnValueOnce(FAILURE);
-    await openBatch();
-
-    await pressButton('Try again');
-
-    expect(handleRequest.mock.calls).toMatchObject([
-      [{ text: 'fix nav' }],
-      [{ text: 'call' }],
-      [{ text: 'fix nav' }],
-    ]);
-  });
-
-  test('closing the sheet sends no more requests', async () => {
-    const { handleRequest } = await renderWithNotes(['fix nav', 'call']);
-    handleRequest.mockImplementation(delayReply(PROPOSAL, 1000));
-    await openBatch();
-
-    await pressButton('Close');
-    await advanceTime(5000);
-
-    expect(handleRequest).toHaveBeenCalledTimes(1);
   });
 });

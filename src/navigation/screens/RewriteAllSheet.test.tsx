@@ -1,0 +1,73 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, navigateTo, pressButton } from '../../../test/support/renderApp';
+import {
+  FAILURE,
+  PROPOSAL,
+  delayReply,
+  renderWithNotes,
+} from '../../../test/support/renderWithNotes';
+
+describe('Rewrite all', () => {
+  function openBatch() {
+    return navigateTo('RewriteAll', { entryIds: ['user1_0', 'user1_1'] });
+  }
+
+  test('one Undo reverts proposals that were accepted singly and together', async () => {
+    const { listDescriptions } = await renderWithNotes(['fix nav', 'call']);
+    await openBatch();
+    fireEvent.press(screen.getAllByRole('button', { name: 'Accept' })[0]);
+    await advanceTime();
+    await pressButton('Accept all');
+    await pressButton('Done');
+    expect(listDescriptions()).toEqual([PROPOSAL, PROPOSAL]);
+
+    await pressButton('Undo');
+
+    expect(listDescriptions()).toEqual(['fix nav', 'call']);
+  });
+
+  test('Accept all leaves out a proposal that changes a fact', async () => {
+    const { listDescriptions } = await renderWithNotes(['fix PROJ-12', 'call']);
+    await openBatch();
+
+    await pressButton('Accept all');
+
+    expect(listDescriptions()).toEqual(['fix PROJ-12', PROPOSAL]);
+  });
+
+  test('Accept all leaves out a note that was edited meanwhile', async () => {
+    const { listDescriptions, editDescription } = await renderWithNotes(['fix nav', 'call']);
+    await openBatch();
+    await editDescription('user1_0', 'other work');
+
+    await pressButton('Accept all');
+
+    expect(listDescriptions()).toEqual(['other work', PROPOSAL]);
+  });
+
+  test('Try again requests only the note that failed', async () => {
+    const { handleRequest } = await renderWithNotes(['fix nav', 'call']);
+    handleRequest.mockReturnValueOnce(FAILURE);
+    await openBatch();
+
+    await pressButton('Try again');
+
+    expect(handleRequest.mock.calls).toMatchObject([
+      [{ text: 'fix nav' }],
+      [{ text: 'call' }],
+      [{ text: 'fix nav' }],
+    ]);
+  });
+
+  test('closing the sheet sends no more requests', async () => {
+    const { handleRequest } = await renderWithNotes(['fix nav', 'call']);
+    handleRequest.mockImplementation(delayReply(PROPOSAL, 1000));
+    await openBatch();
+
+    await pressButton('Close');
+    await advanceTime(5000);
+
+    expect(handleRequest).toHaveBeenCalledTimes(1);
+  });
+});
