@@ -7,7 +7,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatMoney } from '../../locales/moneyFormats';
 import type { Tone } from '../../theme/palettes';
 import { SPACING } from '../../theme/tokens';
-import { formatHoursAndValue } from '../Project/totalsText';
+import { useMonthText } from '../Project/totalsText';
 import { Card } from '../UI/Card';
 import { Icon } from '../UI/Icon';
 import { StatusTag } from '../UI/StatusTag';
@@ -23,11 +23,12 @@ export function ClientCard({ summary }: ClientCardProps) {
   const navigation = useRootNavigation();
   const currency = useAppStore((state) => state.workspace.currency);
   const { client, month, unbilled, activeProjectCount, budgetWarningCount } = summary;
-  const projectCountText = t('client.projectCount', { count: activeProjectCount });
-  const details = `${formatHoursAndValue(month, currency)} · ${projectCountText}`;
+  const monthText = useMonthText(month);
 
+  const statusText = client.archived
+    ? t('catalog.statuses.archived')
+    : t('client.projectCount', { count: activeProjectCount });
   const tags: { label: string; tone: Tone }[] = [];
-  if (client.archived) tags.push({ label: t('catalog.statuses.archived'), tone: 'neutral' });
   if (unbilled.revenue > 0n) {
     const amount = formatMoney(unbilled.revenue, currency);
     tags.push({ label: t('client.unbilledTag', { amount }), tone: 'info' });
@@ -37,10 +38,11 @@ export function ClientCard({ summary }: ClientCardProps) {
       label: t('client.budgetWarnings', { count: budgetWarningCount }),
       tone: 'warning',
     });
+  tags.push({ label: statusText, tone: 'neutral' });
 
   return (
     <Touchable
-      aria-label={[client.name, details, ...tags.map((tag) => tag.label)].join(', ')}
+      aria-label={[client.name, monthText, ...tags.map((tag) => tag.label)].join(', ')}
       onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
     >
       <Card style={styles.card}>
@@ -49,15 +51,13 @@ export function ClientCard({ summary }: ClientCardProps) {
             {client.name}
           </Typography>
           <Typography variant="caption" color="textSecondary" isTabular>
-            {details}
+            {monthText}
           </Typography>
-          {tags.length > 0 && (
-            <View style={styles.tags}>
-              {tags.map((tag) => (
-                <StatusTag key={tag.label} {...tag} />
-              ))}
-            </View>
-          )}
+          <View style={styles.tags}>
+            {tags.map((tag) => (
+              <StatusTag key={tag.label} {...tag} />
+            ))}
+          </View>
         </View>
         <Icon name="chevron-forward" size={18} color="textTertiary" />
       </Card>

@@ -5,7 +5,7 @@ import { formatDate } from '../../locales/dateFormats';
 import { translator } from '../../locales/translator';
 import { formatHoursAndValue } from '../Project/totalsText';
 
-/** Returns the plain text that "Share summary" sends. `unbilled` has at least one entry. */
+/** Returns the plain text that "Share" sends. `unbilled` has at least one entry. */
 export function formatUnbilledSummary(
   client: Client,
   unbilled: UnbilledTime,

@@ -33,7 +33,6 @@ export function ListControls<Query extends AnyQuery>({
 }: ListControlsProps<Query>) {
   const { t } = useTranslation();
   const totalsText = useTotalsText(month);
-  const isProvisional = month.isProvisional && month.revenue > 0n;
   return (
     <View style={styles.controls}>
       <SearchField
@@ -60,7 +59,7 @@ export function ListControls<Query extends AnyQuery>({
         />
         <View accessible style={styles.total}>
           <Typography variant="label" color="textSecondary">
-            {t(isProvisional ? 'catalog.thisMonthProvisional' : 'catalog.thisMonth')}
+            {t(month.isProvisional ? 'catalog.thisMonthProvisional' : 'catalog.thisMonth')}
           </Typography>
           <Typography variant="caption" weight="semibold" isTabular>
             {totalsText ?? t('common.loadingHistory')}

@@ -12,7 +12,7 @@ import { Touchable } from '../UI/Touchable';
 import { Typography } from '../UI/Typography';
 import { BudgetBar, formatBudgetUse } from './BudgetBar';
 import { TimerToggle } from './TimerToggle';
-import { useTotalsText } from './totalsText';
+import { useMonthText } from './totalsText';
 
 interface ProjectCardProps {
   summary: ProjectSummary;
@@ -25,14 +25,9 @@ export function ProjectCard({ summary }: ProjectCardProps) {
   const isHistoryLoaded = useAppStore((state) => state.isHistoryLoaded);
   const { project, month } = summary;
   const budget = isHistoryLoaded ? summary.budget : null;
-  const totalsText = useTotalsText(month);
-  const details = [
-    project.status !== 'active' && t(`catalog.statuses.${project.status}`),
-    isHistoryLoaded && month.workMs === 0 ? t('project.noTimeThisMonth') : totalsText,
-    month.isProvisional && month.revenue > 0n && t('client.provisional'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const statusText = project.status !== 'active' && t(`catalog.statuses.${project.status}`);
+  const monthText = useMonthText(month);
+  const details = [statusText, monthText].filter(Boolean).join(' · ');
 
   return (
     <Card stripeColor={getProjectShades(project.color, scheme).solid} style={styles.card}>

@@ -11,11 +11,12 @@ interface ProjectGroupHeadingProps {
 }
 
 export function ProjectGroupHeading({ group }: ProjectGroupHeadingProps) {
+  const totalsText = useTotalsText(group.month);
   return (
     <View style={styles.row}>
       <ClientLink client={group.client} />
       <Typography variant="caption" color="textSecondary" isTabular style={styles.totals}>
-        {useTotalsText(group.month)}
+        {totalsText}
       </Typography>
     </View>
   );

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import type { Totals } from '../../domain/revenue/totals';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -15,4 +17,15 @@ export function useTotalsText(totals: Totals): string | undefined {
   const currency = useAppStore((state) => state.workspace.currency);
   if (!isHistoryLoaded) return undefined;
   return isAdmin ? formatHoursAndValue(totals, currency) : formatHoursMinutes(totals.workMs);
+}
+
+/** Returns the line about this month on a project's or client's card. */
+export function useMonthText(month: Totals): string | undefined {
+  const { t } = useTranslation();
+  const totals = useTotalsText(month);
+  if (totals === undefined) return undefined;
+  if (month.workMs === 0) return t('catalog.noTimeThisMonth');
+  return t(month.isProvisional ? 'catalog.monthTotalsProvisional' : 'catalog.monthTotals', {
+    totals,
+  });
 }

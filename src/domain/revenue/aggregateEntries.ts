@@ -130,7 +130,7 @@ function listPeriodTotals(
         : getPriceShare(price, cumulativeMs, lifetimeMs) -
           getPriceShare(price, cumulativeMs - workMs, lifetimeMs);
     const cost = BigInt(sums.cost) + sums.costOverflow;
-    const isProvisional = price !== null && workMs > 0 && project?.status === 'active';
+    const isProvisional = price !== null && revenue > 0n && project?.status === 'active';
     return { workMs, billableMs, breakMs, revenue, cost, isProvisional };
   });
 }
