@@ -141,7 +141,7 @@ class FakeDatabase implements RemoteDatabase {
     });
   }
 
-  countDocuments(query: SyncQuery, after: PagePosition) {
+  countDocuments(query: SyncQuery, after: PagePosition | null) {
     return this.sendRequest(() => ({
       status: 'ok',
       data: this.server.runQuery(query, after).length,

@@ -6,7 +6,6 @@ import { useToast } from '../../hooks/useToast';
 import { Notice } from '../UI/Notice';
 import { NoticeArea } from '../UI/NoticeArea';
 import { ProgressIndicator } from '../UI/ProgressIndicator';
-import { getRefusalMessage } from './getRefusalMessage';
 
 interface SyncNoticesProps {
   onOpenEntry: (entryId: string) => void;
@@ -26,9 +25,8 @@ export function SyncNotices({ onOpenEntry, onOpenSettings, children }: SyncNotic
 
   useEffect(() => {
     if (!lastRefusedRecord) return;
-    const reason = getRefusalMessage(lastRefusedRecord.document.sync_error);
     showToast({
-      message: t('syncRefusal.toast', { reason }),
+      message: t('syncRefusal.toast'),
       action: { label: t('syncRefusal.details'), onPress: onOpenSettings },
       isWarning: true,
     });

@@ -57,9 +57,12 @@ export class QueryMirror {
     const { database } = this.context.services;
     const after = this.checkpoint?.nextPage ?? null;
     if (after && !this.progress) {
-      const count = await database.countDocuments(this.query, after);
-      if (count.status !== 'ok') return false;
-      this.progress = { doneCount: PAGE_SIZE, totalCount: PAGE_SIZE + count.data };
+      const [total, remaining] = await Promise.all([
+        database.countDocuments(this.query, null),
+        database.countDocuments(this.query, after),
+      ]);
+      if (total.status !== 'ok' || remaining.status !== 'ok') return false;
+      this.progress = { doneCount: total.data - remaining.data, totalCount: total.data };
     }
 
     const page = await database.readPage(this.query, after, PAGE_SIZE);

@@ -33,7 +33,7 @@ export interface RemoteDatabase {
     after: PagePosition | null,
     pageSize: number,
   ): Promise<RemoteResult<DocumentRecord[]>>;
-  countDocuments(query: SyncQuery, after: PagePosition): Promise<RemoteResult<number>>;
+  countDocuments(query: SyncQuery, after: PagePosition | null): Promise<RemoteResult<number>>;
   /**
    * Writes `records` atomically, and returns their stored versions afterwards. Where a document
    * exists, the result of `merge` is written instead, unless that is `stored` itself.
