@@ -9,6 +9,7 @@ import { EMULATOR_OPTIONS } from '../../dev/emulators';
 import { emulators } from '../../firebase.dev.json';
 import { requireExecutable, type Environment } from './commands';
 import { DEV_FUNCTIONS_BUNDLE } from './functionsBundle';
+import { isRoutineLogLine } from './isRoutineLogLine';
 import { LOOPBACK_HOST, requireFreePort } from './ports';
 import { SetupError, interruptSignal } from './runScript';
 
@@ -30,17 +31,6 @@ export const NO_MODEL_ENVIRONMENT = {
 };
 
 const READY_TEXT = 'All emulators ready';
-const IGNORED_LINE_PATTERNS = [
-  /^\s*$/,
-  // The CLI's address table and its footer.
-  /[┌│├└]|Emulator Hub|reserved ports|^Issues\?/,
-  // Its replies to the signal that `runWithEmulators` sends.
-  /SIGINT/,
-  // The configuration turns it off.
-  /Emulator UI is not starting/,
-  // Logged for every callable request.
-  /"severity":"DEBUG"/,
-];
 
 interface EmulatorOptions {
   names?: readonly (typeof EMULATOR_NAMES)[number][];
@@ -55,7 +45,7 @@ function forwardOutput(output: Readable): Promise<void> {
   return new Promise((resolve) => {
     createInterface(output).on('line', (line) => {
       if (line.includes(READY_TEXT)) resolve();
-      if (!IGNORED_LINE_PATTERNS.some((pattern) => pattern.test(line))) console.error(line);
+      if (!isRoutineLogLine(line)) console.error(line);
     });
   });
 }
@@ -83,7 +73,8 @@ export async function runWithEmulators<T>(
       `--config=${configPath}`,
       `--project=${EMULATOR_OPTIONS.projectId}`,
       `--only=${names.join(',')}`,
-      '--log-verbosity=QUIET',
+      // QUIET would also hide the Auth emulator's password reset links.
+      '--log-verbosity=INFO',
       ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
     ],
     {
