@@ -23,6 +23,7 @@ export function TotalsRow({ totals, ...rowProps }: TotalsRowProps) {
     >
       <ListRow
         {...rowProps}
+        maxLineCount={2}
         trailing={
           <View style={styles.figures}>
             <Typography weight="medium" isTabular>

@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.md,
   },
-  totals: { maxWidth: '55%', textAlign: 'right' },
+  totals: { flexShrink: 0, maxWidth: '55%', textAlign: 'right' },
 });

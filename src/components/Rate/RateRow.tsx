@@ -36,6 +36,7 @@ export function RateRow({ subjectId, title }: RateRowProps) {
       icon="pricetag-outline"
       title={title ?? t(`rate.titles.${subject.type}`)}
       subtitle={isInherited ? t('rate.inherited', { name: clientName }) : undefined}
+      maxLineCount={2}
       value={
         amount === null
           ? t('rate.notSet')

@@ -10,6 +10,8 @@ import { Typography } from './Typography';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates the title and the subtitle after this many lines each. */
+  maxLineCount?: number;
   icon?: IconName;
   leading?: ReactNode;
   value?: string;
@@ -23,6 +25,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  maxLineCount,
   icon,
   leading,
   value,
@@ -37,9 +40,11 @@ export function ListRow({
     <>
       {icon ? <Icon name={icon} color={titleColor} /> : leading}
       <View style={styles.titles}>
-        <Typography color={titleColor}>{title}</Typography>
+        <Typography color={titleColor} numberOfLines={maxLineCount}>
+          {title}
+        </Typography>
         {subtitle ? (
-          <Typography variant="caption" color="textSecondary">
+          <Typography variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Typography>
         ) : null}

@@ -25,7 +25,7 @@ async function openClient(clientFields = {}) {
     timeEntries: [
       buildProjectEntry('2026-11-02T09:00', 1, { id: 'user1_november' }),
       buildProjectEntry('2026-12-01T09:00', 3),
-      buildProjectEntry('2027-01-04T09:00', 2),
+      buildProjectEntry('2027-01-04T09:00', 2, { description: 'fix nav bug' }),
     ],
   });
   await navigateTo('ClientDetail', { clientId: 'client1' });
@@ -63,6 +63,14 @@ test('Share sends the unbilled summary as text', async () => {
       'Unbilled time for Northwind\n1 Dec 2026 to 4 Jan 2027\n\n' +
       'Website: 5:00 · €440.00\n\nTotal: 5:00 · €440.00',
   });
+});
+
+test('Rewrite all on the unbilled entries first asks for AI consent', async () => {
+  await openClient();
+
+  await pressButton('Rewrite all');
+
+  expect(screen.getByText('Before you use AI')).toBeOnTheScreen();
 });
 
 test('changing time in a billed period shows a warning toast', async () => {
