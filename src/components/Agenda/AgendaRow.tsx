@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import type { TimeEntry } from '../../domain/documents/timeEntry';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTimerActions } from '../../hooks/useTimerActions';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { EntryRow } from '../Entry/EntryRow';
@@ -29,11 +31,21 @@ export const AgendaRow = memo(function AgendaRow({
   onToggle,
 }: AgendaRowProps) {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const deleteEntries = useDeleteEntries();
-  const dayRange = { start: dayStart, end: dayEnd };
+  const { continueEntry, stopTimer } = useTimerActions();
+  const offsetX = useSharedValue(0);
   const isSelecting = isSelected !== undefined;
+
+  const handleOpen = () => navigation.navigate('EntryEditor', { entryId: entry.id });
   const handleToggle = () => onToggle([entry.id]);
   const handleDelete = () => void deleteEntries([entry.id]);
+  const handleTimer = () => void (entry.end === null ? stopTimer() : continueEntry(entry));
+
+  /** A swipe with a mouse also ends in a click. */
+  function runUnlessSwiping(action: () => void) {
+    if (offsetX.get() === 0) action();
+  }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     if (nativeEvent.actionName === 'delete') handleDelete();
@@ -41,45 +53,44 @@ export const AgendaRow = memo(function AgendaRow({
   }
 
   return (
-    <SwipeToDelete entryId={entry.id} isEnabled={!isSelecting} onDelete={handleDelete}>
+    <SwipeToDelete
+      entryId={entry.id}
+      offsetX={offsetX}
+      isEnabled={!isSelecting}
+      onDelete={handleDelete}
+    >
       <View style={styles.row}>
-        {isSelecting ? (
-          <EntryRow
-            entry={entry}
-            dayRange={dayRange}
-            role="checkbox"
-            aria-checked={isSelected}
-            leading={<SelectionIcon isSelected={isSelected} />}
-            onPress={handleToggle}
-            onLongPress={handleToggle}
-          />
-        ) : (
-          <EntryRow
-            entry={entry}
-            dayRange={dayRange}
-            trailing={<TimerControl entry={entry} />}
-            accessibilityActions={[
-              { name: 'delete', label: t('common.delete') },
-              { name: 'select', label: t('agenda.selectEntry') },
-            ]}
-            onAccessibilityAction={handleAccessibilityAction}
-            onLongPress={handleToggle}
-          />
-        )}
+        <EntryRow
+          entry={entry}
+          dayRange={{ start: dayStart, end: dayEnd }}
+          aria-selected={isSelected}
+          leading={isSelecting && <SelectionIcon isSelected={isSelected} />}
+          trailing={
+            !isSelecting && (
+              <TimerControl entry={entry} onPress={() => runUnlessSwiping(handleTimer)} />
+            )
+          }
+          accessibilityActions={[
+            { name: 'delete', label: t('common.delete') },
+            { name: 'select', label: t('agenda.selectEntry') },
+          ]}
+          onAccessibilityAction={handleAccessibilityAction}
+          onPress={() => runUnlessSwiping(isSelecting ? handleToggle : handleOpen)}
+          onLongPress={() => runUnlessSwiping(handleToggle)}
+        />
       </View>
     </SwipeToDelete>
   );
 });
 
-function TimerControl({ entry }: { entry: TimeEntry }) {
+function TimerControl({ entry, onPress }: { entry: TimeEntry; onPress: () => void }) {
   const { t } = useTranslation();
-  const { continueEntry, stopTimer } = useTimerActions();
   const isRunning = entry.end === null;
   const name = entry.description.trim() || t('agenda.unnamedEntry');
   return (
     <Touchable
       aria-label={isRunning ? t('timer.stop') : t('agenda.continueEntry', { name })}
-      onPress={() => (isRunning ? stopTimer() : continueEntry(entry))}
+      onPress={onPress}
       style={styles.timerControl}
     >
       {isRunning ? (

@@ -1,8 +1,8 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DISABLED_OPACITY, SPACING } from '../../theme/tokens';
@@ -13,22 +13,37 @@ import { Typography } from '../UI/Typography';
 /** The movement, in dp, after which a touch is a swipe if horizontal and a scroll if vertical. */
 const ACTIVATION_DISTANCE = 14;
 const DELETE_DISTANCE = 112;
+const SLIDE_TIMING = { duration: 150 };
 
 interface SwipeToDeleteProps {
   entryId: string;
+  /** The row's horizontal position; 0 at rest. */
+  offsetX: SharedValue<number>;
   isEnabled: boolean;
   onDelete: () => void;
   children: ReactNode;
 }
 
 /** Calls `onDelete` when `children` are swiped far enough to the left and released. */
-export function SwipeToDelete({ entryId, isEnabled, onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({
+  entryId,
+  offsetX,
+  isEnabled,
+  onDelete,
+  children,
+}: SwipeToDeleteProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const offsetX = useSharedValue(0);
+  const { width } = useWindowDimensions();
 
   // The list reuses this view for other entries.
   useLayoutEffect(() => offsetX.set(0), [entryId, offsetX]);
+
+  function handleSlideOut() {
+    onDelete();
+    // The row stays if the deletion is refused.
+    offsetX.set(withTiming(0));
+  }
 
   const swipe = Gesture.Pan()
     .withTestId(`swipe-${entryId}`)
@@ -37,8 +52,12 @@ export function SwipeToDelete({ entryId, isEnabled, onDelete, children }: SwipeT
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate((event) => offsetX.set(Math.min(event.translationX, 0)))
     .onEnd((event, isReleased) => {
-      if (isReleased && event.translationX <= -DELETE_DISTANCE) scheduleOnRN(onDelete);
-      offsetX.set(withTiming(0));
+      const shouldDelete = isReleased && event.translationX <= -DELETE_DISTANCE;
+      offsetX.set(
+        withTiming(shouldDelete ? -width : 0, SLIDE_TIMING, () => {
+          if (shouldDelete) scheduleOnRN(handleSlideOut);
+        }),
+      );
     });
 
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));

@@ -33,7 +33,7 @@ async function swipeRow(entry, translationX, finalState = State.END) {
       { state: finalState, translationX },
     ]),
   );
-  await advanceTime();
+  await advanceTime(300);
 }
 
 test('Agenda offers to add an entry when nothing is tracked', async () => {
@@ -154,7 +154,9 @@ describe('selection', () => {
 
     fireEvent(screen.getByRole('button', { name: /^Call,/ }), 'longPress');
 
-    expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/^Call,/);
+    expect(
+      screen.getByRole('button', { name: /^(Call|Design),/, selected: true }),
+    ).toHaveAccessibleName(/^Call,/);
   });
 
   test('Project moves the selected entries', async () => {
