@@ -7,7 +7,7 @@ export function useFieldRowStyles() {
   const { fontScale } = useWindowDimensions();
   return {
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-    field: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * fontScale },
-    dateField: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * fontScale, minWidth: 160 },
+    field: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * fontScale },
+    dateField: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * fontScale, minWidth: 160 },
   } as const;
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   TEST_NOW,
@@ -29,10 +29,10 @@ async function startTimer(options = {}) {
   return app;
 }
 
-/** Skips to `clockTime` as a suspended app does, and runs the clock's tick at that time. */
+/** Skips to `clockTime` as a suspended app does, and runs the timers of its last two seconds. */
 async function resumeAt(clockTime) {
-  jest.setSystemTime(parseTime(clockTime) - 1000);
-  await advanceTime(1000);
+  jest.setSystemTime(parseTime(clockTime) - 2000);
+  await advanceTime(2000);
   await advanceTime();
 }
 
@@ -229,11 +229,12 @@ describe('inactivity', () => {
   test('the prompt closes and changes nothing when another device stops the timer', async () => {
     const { store, tables } = await startTimer();
     await resumeAt('10:00');
+    const prompt = screen.getByText(PROMPT_TITLE);
     const stoppedEntry = { ...tables.timeEntries.list()[0], end: parseTime('09:45') };
 
     await act(() => store.getState().putDocuments(listRecords({ timeEntries: [stoppedEntry] })));
 
-    expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
+    expect(prompt).not.toBeOnTheScreen();
     expect(tables.timeEntries.list()).toEqual([stoppedEntry]);
   });
 
