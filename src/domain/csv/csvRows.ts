@@ -23,7 +23,7 @@ export interface EntryCsvRow extends TimeRange {
   hasClockTimes: boolean;
 }
 
-export type SkipReason =
+type SkipReason =
   | EntryRangeError
   | 'dateInvalid'
   | 'dateMissing'

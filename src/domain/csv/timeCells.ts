@@ -9,7 +9,7 @@ const MINUTES_DURATION_PATTERN = /^(\d+)(?::([0-5]\d))? ?min$/i;
 const SECONDS_DURATION_PATTERN = /^(\d+) ?sec$/i;
 const DECIMAL_PATTERN = /^\+?(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
 
-export interface ClockTime {
+interface ClockTime {
   sinceMidnightMs: number;
   utcOffsetMinutes: number | null;
 }

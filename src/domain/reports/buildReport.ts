@@ -17,7 +17,7 @@ export interface ReportSource {
 export type Report = Aggregation & ChartPeriods;
 export type Grouping = 'project' | 'client';
 
-export interface ReportGroup {
+interface ReportGroup {
   /** Null for "No project" or "No client". */
   id: string | null;
   totals: Totals;

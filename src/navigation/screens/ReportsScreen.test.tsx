@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
@@ -118,6 +118,20 @@ describe('Reports', () => {
 
   test('takes its filter from the route parameters', async () => {
     await openReports(HOURLY_WORK, { from: '2027-01-13', to: '2027-01-13', clientId: 'client1' });
+
+    expect(screen.getByLabelText('Hours, 2:00')).toBeOnTheScreen();
+  });
+
+  test('shows an edit that was made while another tab was selected', async () => {
+    const { store } = await renderApp(HOURLY_WORK);
+    await openTab('Reports');
+    await openTab('Settings');
+
+    const { id } = HOURLY_WORK.timeEntries[1];
+    await act(async () =>
+      store.getState().applyChanges([{ type: 'delete', collection: 'timeEntries', id }]),
+    );
+    await openTab('Reports');
 
     expect(screen.getByLabelText('Hours, 2:00')).toBeOnTheScreen();
   });

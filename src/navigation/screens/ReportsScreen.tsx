@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { FocusedStoreScope } from '../../components/App/FocusedStoreScope';
 import { ExportButton } from '../../components/Csv/ExportButton';
 import { FilterBar } from '../../components/Report/FilterBar';
 import { FilterButton } from '../../components/Report/FilterButton';
@@ -75,11 +76,13 @@ export function ReportsScreen({
           )}
         </FilterBar>
         {isHistoryLoaded ? (
-          <ReportSummary
-            filter={filter}
-            onClearFilters={isFiltered ? clearFilters : undefined}
-            onOpenEntries={openEntries}
-          />
+          <FocusedStoreScope>
+            <ReportSummary
+              filter={filter}
+              onClearFilters={isFiltered ? clearFilters : undefined}
+              onOpenEntries={openEntries}
+            />
+          </FocusedStoreScope>
         ) : (
           <LoadingPlaceholder message={t('common.loadingHistory')} />
         )}
