@@ -3,8 +3,9 @@ import { useSyncExternalStore } from 'react';
 import { ToastHost, type ToastBackdrop } from '../components/App/ToastHost';
 import { navigationRef } from './navigationRef';
 
-function subscribeToOptions(listener: () => void): () => void {
-  return navigationRef.addListener('options', listener);
+// The `options` event comes before a newly opened route's options can be read; `state` comes after.
+function subscribeToRoutes(listener: () => void): () => void {
+  return navigationRef.addListener('state', listener);
 }
 
 function getBackdrop(): ToastBackdrop {
@@ -14,5 +15,5 @@ function getBackdrop(): ToastBackdrop {
 
 /** Positions the toasts for the current route. */
 export function RouteToasts() {
-  return <ToastHost backdrop={useSyncExternalStore(subscribeToOptions, getBackdrop)} />;
+  return <ToastHost backdrop={useSyncExternalStore(subscribeToRoutes, getBackdrop)} />;
 }
