@@ -42,6 +42,8 @@ export function NewTodoField({ projectId }: NewTodoFieldProps) {
       error={isBlank ? undefined : error}
       returnKeyType="done"
       submitBehavior={isBlank ? 'blurAndSubmit' : 'submit'}
+      // react-native-web reads this in place of `submitBehavior`.
+      blurOnSubmit={isBlank}
       onChangeText={(text) => setDraft({ id, title: text })}
       onSubmitEditing={handleAdd}
       accessory={
