@@ -3,6 +3,13 @@ import { setUpTests } from 'react-native-reanimated';
 import { TEST_NOW } from './documents';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// Under Jest these two only log a warning.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  scrollTo: jest.fn(),
+  setGestureState: jest.fn(),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

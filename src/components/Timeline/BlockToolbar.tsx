@@ -6,7 +6,7 @@ import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { isFinishedEntry, type TimeEntry } from '../../domain/documents/timeEntry';
 import { findDefaultSplitTime } from '../../domain/timeline/entryActions';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { RADII, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
 import { useRewriteEntry } from '../Rewrite/useRewriteEntry';
 import { WEEK_SELECTOR_HEIGHT } from './gridDimensions';
@@ -49,15 +49,15 @@ export function BlockToolbar({ entry, date, onSelect }: BlockToolbarProps) {
               onPress={() => actions.continueEntry(entry)}
             />
             <ToolbarAction
-              icon="copy-outline"
-              text={t('timeline.actions.duplicate')}
-              onPress={() => actions.duplicateEntry(entry)}
-            />
-            <ToolbarAction
               icon="cut-outline"
               text={t('timeline.actions.split')}
               isDisabled={findDefaultSplitTime(entry) === null}
               onPress={() => navigation.navigate('SplitEntry', { entryId: entry.id })}
+            />
+            <ToolbarAction
+              icon="copy-outline"
+              text={t('timeline.actions.duplicate')}
+              onPress={() => actions.duplicateEntry(entry)}
             />
             <ToolbarAction
               icon="calendar-number-outline"
@@ -93,8 +93,6 @@ const useStyles = defineStyles((palette) => ({
   toolbar: {
     height: WEEK_SELECTOR_HEIGHT - SPACING.sm,
     marginBottom: SPACING.sm,
-    marginHorizontal: SPACING.sm,
-    borderRadius: RADII.lg,
     backgroundColor: palette.surfaceMuted,
   },
   actions: { flexGrow: 1 },

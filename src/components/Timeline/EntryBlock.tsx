@@ -15,6 +15,8 @@ import { GridButton } from './GridButton';
 import { MAX_GRID_FONT_SCALE, getItemPosition } from './gridDimensions';
 
 const FLAG_ICON_SIZE = 12;
+const NO_BREAK_SPACE = '\u00a0';
+const MAX_CENTERED_LINE_COUNT = 3;
 const MAX_TITLE_LINE_COUNT = 4;
 
 export interface EntryBlockProps extends Block {
@@ -45,7 +47,8 @@ export const EntryBlock = memo(function EntryBlock(block: EntryBlockProps) {
       <View
         style={[
           styles.block,
-          lineCount < 3 && styles.shortBlock,
+          lineCount <= MAX_CENTERED_LINE_COUNT && styles.shortBlock,
+          lineCount === 1 && styles.singleLineBlock,
           !hasStartEdge && styles.openStart,
           !hasEndEdge && styles.openEnd,
           { backgroundColor: shades.tint, borderLeftColor: shades.solid },
@@ -85,7 +88,8 @@ export const EntryBlock = memo(function EntryBlock(block: EntryBlockProps) {
 function FlagIcon({ name, color }: { name: IconName; color: string }) {
   return (
     <>
-      <Ionicons name={name} size={FLAG_ICON_SIZE} color={color} />{' '}
+      <Ionicons name={name} size={FLAG_ICON_SIZE} color={color} />
+      {NO_BREAK_SPACE}
     </>
   );
 }

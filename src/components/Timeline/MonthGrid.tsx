@@ -90,6 +90,6 @@ const useStyles = defineStyles((palette) => ({
   grid: { marginHorizontal: -18 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, marginBottom: SPACING.sm },
-  cell: { flex: 1, height: MIN_TOUCH_SIZE, alignItems: 'center', gap: SPACING.xxs },
+  cell: { flex: 1, height: MIN_TOUCH_SIZE + SPACING.xs, alignItems: 'center', gap: 1 },
   dot: { width: 5, height: 5, borderRadius: RADII.pill, backgroundColor: palette.success },
 }));

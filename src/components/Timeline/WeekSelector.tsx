@@ -1,15 +1,18 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { getPageStep } from '../../domain/drag/viewportMotion';
 import { getDayRange } from '../../domain/time/days';
-import { listWeekDates } from '../../domain/timeline/calendarDates';
+import { DAYS_PER_WEEK, listWeekDates } from '../../domain/timeline/calendarDates';
 import { useToday } from '../../hooks/useClock';
 import { formatDate } from '../../locales/dateFormats';
 import { SPACING } from '../../theme/tokens';
 import { Touchable } from '../UI/Touchable';
 import { Typography } from '../UI/Typography';
 import { DateBadge } from './DateBadge';
+import { SWIPE_DISTANCE } from './gestures/gesturePriority';
 import {
   GRID_RIGHT_INSET,
   GUTTER_WIDTH,
@@ -23,23 +26,37 @@ interface WeekSelectorProps {
   /** Null in the week view, where the days head the grid's columns. */
   selectedDate: string | null;
   onSelect: (date: string) => void;
+  /** Called with 7 for the next week, and -7 for the previous one. */
+  onSwipe: (dayCount: number) => void;
 }
 
 /** The days of a week, each with its total. */
-export function WeekSelector({ firstDate, selectedDate, onSelect }: WeekSelectorProps) {
+export function WeekSelector({ firstDate, selectedDate, onSelect, onSwipe }: WeekSelectorProps) {
   const today = useToday();
+  const { width } = useWindowDimensions();
+  const swipe = Gesture.Pan()
+    .withTestId('week-strip-swipe')
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onEnd(({ translationX, velocityX }, isReleased) => {
+      const step = getPageStep(translationX, velocityX, width);
+      if (isReleased && step !== 0) onSwipe(step * DAYS_PER_WEEK);
+    });
+
   return (
-    <View style={[styles.strip, selectedDate === null && styles.columnHeads]}>
-      {listWeekDates(firstDate).map((date) => (
-        <WeekdayButton
-          key={date}
-          date={date}
-          isSelected={date === selectedDate}
-          isToday={date === today}
-          onPress={() => onSelect(date)}
-        />
-      ))}
-    </View>
+    <GestureDetector gesture={swipe}>
+      <View style={[styles.strip, selectedDate === null && styles.columnHeads]}>
+        {listWeekDates(firstDate).map((date) => (
+          <WeekdayButton
+            key={date}
+            date={date}
+            isSelected={date === selectedDate}
+            isToday={date === today}
+            onPress={() => onSelect(date)}
+          />
+        ))}
+      </View>
+    </GestureDetector>
   );
 }
 

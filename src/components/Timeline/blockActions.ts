@@ -13,7 +13,7 @@ export const BLOCK_ADJUSTMENTS = [
   { name: 'endLater', mode: 'resizeEnd', stepCount: 1 },
 ] as const;
 
-export const ACTIVATE_ACTION = { name: 'activate' };
+export const ACTIVATE_ACTION = { name: 'activate', label: translator.t('timeline.actions.open') };
 export const SELECT_ACTION = { name: 'select', label: translator.t('timeline.actions.show') };
 
 const ADJUSTMENT_ACTIONS = BLOCK_ADJUSTMENTS.map(({ name, mode }) => ({

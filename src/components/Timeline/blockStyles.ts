@@ -16,7 +16,8 @@ export const useBlockStyles = defineStyles(() => ({
     borderLeftWidth: ACCENT_WIDTH,
     borderRadius: BLOCK_RADIUS,
   },
-  shortBlock: { justifyContent: 'center', paddingTop: 0, borderRadius: BLOCK_RADIUS - 4 },
+  shortBlock: { justifyContent: 'center', paddingTop: 0 },
+  singleLineBlock: { borderRadius: 6 },
   openStart: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openEnd: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   title: {
@@ -25,7 +26,12 @@ export const useBlockStyles = defineStyles(() => ({
     fontFamily: FONT_FAMILIES.semibold,
     letterSpacing: -0.1,
   },
-  detail: { ...TEXT_STYLES.label, fontFamily: FONT_FAMILIES.regular, letterSpacing: 0 },
+  detail: {
+    ...TEXT_STYLES.label,
+    fontFamily: FONT_FAMILIES.regular,
+    lineHeight: 15,
+    letterSpacing: 0,
+  },
   grip: {
     position: 'absolute',
     left: '50%',

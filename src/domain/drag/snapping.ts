@@ -26,6 +26,12 @@ export function ceilToStep(timestamp: number): number {
   return Math.ceil(timestamp / SNAP_STEP_MS) * SNAP_STEP_MS;
 }
 
+/** Returns `timestamp`, or the closest step within the limits. `max` takes priority when they cross. */
+export function limitTime(timestamp: number, min: number, max: number): number {
+  if (timestamp < min) return Math.min(ceilToStep(min), max);
+  return timestamp > max ? clampNumber(floorToStep(max), min, max) : timestamp;
+}
+
 /** Returns the closest of `edges` within `toleranceMs` of `timestamp`, or else the closest step. */
 export function snapTime(timestamp: number, edges: readonly number[], toleranceMs: number): number {
   let snappedTime = roundToStep(timestamp);

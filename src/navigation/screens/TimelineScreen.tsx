@@ -76,6 +76,7 @@ export function TimelineScreen({
             firstDate={weekStartDate}
             selectedDate={isWeek ? null : date}
             onSelect={openDay}
+            onSwipe={handleSwipe}
           />
         )}
         <RunningTimerBar />
@@ -91,7 +92,7 @@ export function TimelineScreen({
           onSwipe={handleSwipe}
         />
       )}
-      <View style={styles.floatingButtons}>
+      <View testID="floating-buttons" style={styles.floatingButtons}>
         <MicrophoneButton />
         <TimerButton />
       </View>

@@ -86,7 +86,9 @@ export function useDragGestures(
   const { setActive: setAutoScrollActive } = useFrameCallback(controller.stepAutoScroll, false);
   useAnimatedReaction(
     () => isDragging.get(),
-    (isActive) => scheduleOnRN(setAutoScrollActive, isActive),
+    (isActive, wasActive) => {
+      if (isActive || wasActive) scheduleOnRN(setAutoScrollActive, isActive);
+    },
   );
 
   const dragGestures = useMemo(
