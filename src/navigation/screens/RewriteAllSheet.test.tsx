@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, navigateTo, pressButton } from '../../../test/support/renderApp';
+import { advanceTime, pressButton } from '../../../test/support/renderApp';
 import {
   FAILURE,
   PROPOSAL,
@@ -10,7 +10,7 @@ import {
 
 describe('Rewrite all', () => {
   function openBatch() {
-    return navigateTo('RewriteAll', { entryIds: ['user1_0', 'user1_1'] });
+    return pressButton('Rewrite this day');
   }
 
   test('one Undo reverts proposals that were accepted singly and together', async () => {

@@ -14,6 +14,7 @@ import {
   delayReply,
   renderWithNotes,
 } from '../../../test/support/renderWithNotes';
+import { getGridPoint, tapGrid } from '../../../test/support/timelineGestures';
 import { navigationRef } from '../navigationRef';
 
 const NOTE = 'fix nav bug + call';
@@ -85,6 +86,30 @@ describe('accepting and undoing', () => {
     await pressButton('Accept');
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Fixed PROJ-12.');
+  });
+});
+
+describe('a selected timeline block', () => {
+  test('Accept saves the proposal, and Undo restores the note', async () => {
+    const { listDescriptions } = await renderWithNotes([NOTE]);
+    await tapGrid(getGridPoint('10:15'));
+
+    await acceptRewrite();
+    expect(listDescriptions()).toEqual([PROPOSAL]);
+
+    await pressButton('Undo');
+    expect(listDescriptions()).toEqual([NOTE]);
+  });
+
+  test('Accept keeps a note that was edited meanwhile', async () => {
+    const { listDescriptions, editDescription } = await renderWithNotes([NOTE]);
+    await tapGrid(getGridPoint('10:15'));
+    await pressButton('Rewrite');
+    await editDescription('user1_0', 'other work');
+
+    await pressButton('Accept');
+
+    expect(listDescriptions()).toEqual(['other work']);
   });
 });
 
