@@ -14,7 +14,7 @@ import {
   delayReply,
   renderWithNotes,
 } from '../../../test/support/renderWithNotes';
-import { getGridPoint, tapGrid } from '../../../test/support/timelineGestures';
+import { getGridPoint, longPressAt } from '../../../test/support/timelineGestures';
 import { navigationRef } from '../navigationRef';
 
 const NOTE = 'fix nav bug + call';
@@ -92,7 +92,7 @@ describe('accepting and undoing', () => {
 describe('a selected timeline block', () => {
   test('Accept saves the proposal, and Undo restores the note', async () => {
     const { listDescriptions } = await renderWithNotes([NOTE]);
-    await tapGrid(getGridPoint('10:15'));
+    await longPressAt(getGridPoint('10:15'));
 
     await acceptRewrite();
     expect(listDescriptions()).toEqual([PROPOSAL]);
@@ -103,7 +103,7 @@ describe('a selected timeline block', () => {
 
   test('Accept keeps a note that was edited meanwhile', async () => {
     const { listDescriptions, editDescription } = await renderWithNotes([NOTE]);
-    await tapGrid(getGridPoint('10:15'));
+    await longPressAt(getGridPoint('10:15'));
     await pressButton('Rewrite');
     await editDescription('user1_0', 'other work');
 
