@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { getHigherPlan, includesTier, type Plan } from '../../domain/plans/entitlements';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -33,6 +35,10 @@ export function PurchaseActions({ tier, offer, isOfferLoading, purchase }: Purch
   const { runningAction, outcome, confirmedTier, buyTier, restorePurchase } = purchase;
   // A confirmed purchase counts before its plan arrives, so that it cannot be bought twice.
   const plan = useAppStore((state) => getHigherPlan(state.workspace.plan, confirmedTier));
+
+  useEffect(() => {
+    if (outcome) AccessibilityInfo.announceForAccessibility(t(`paywall.outcomes.${outcome}`));
+  }, [outcome, t]);
 
   return (
     <>
