@@ -1,5 +1,6 @@
 import { getAuth } from 'firebase-admin/auth';
 import { Timestamp, getFirestore } from 'firebase-admin/firestore';
+import { doc, getDoc } from 'firebase/firestore';
 
 import { getCodeReference } from '../../functions/src/accounts/signInCodes';
 import { requireCaller, requireVerifiedEmail } from '../../functions/src/platform/callers';
@@ -167,11 +168,17 @@ describe('a code entered inside the account', () => {
 describe('a code that proves an unverified address from outside the account', () => {
   let registrant;
   let verification;
+  const addressOwner = createEmulatorClient();
+
+  function readWorkspace({ clients }) {
+    return getDoc(doc(clients.firestore, 'workspaces', registrant.workspace.id));
+  }
 
   beforeAll(async () => {
     registrant = await createAccount();
     const { email } = registrant.user;
     verification = await verifyCode(email, await receiveCode(email));
+    await addressOwner.auth.signInWithToken(verification.token);
   });
 
   test('reports that the password was reset', () => {
@@ -190,11 +197,16 @@ describe('a code that proves an unverified address from outside the account', ()
     expect(result).toEqual({ status: 'failed', reason: 'unauthenticated' });
   });
 
-  test('opens the existing workspace', async () => {
-    const client = createEmulatorClient();
-    await client.auth.signInWithToken(verification.token);
+  test("makes the rules refuse the registrant's unexpired ID token", async () => {
+    await expect(readWorkspace(registrant)).rejects.toMatchObject({ code: 'permission-denied' });
+  });
 
-    const result = await client.callFunction(ENSURE_WORKSPACE, WORKSPACE_DEFAULTS);
+  test("gives the address's owner access to the database", async () => {
+    expect((await readWorkspace(addressOwner)).exists()).toBe(true);
+  });
+
+  test('opens the existing workspace', async () => {
+    const result = await addressOwner.callFunction(ENSURE_WORKSPACE, WORKSPACE_DEFAULTS);
 
     expect(result.data.workspace.id).toBe(registrant.workspace.id);
   });

@@ -4,6 +4,7 @@ import { clampTimerEnd } from '../../../src/domain/timer/timerChanges';
 import { getPurchaseOwners, getSubscriptionReference } from '../billing/subscriptions';
 import type { Caller } from '../platform/callers';
 import { getCollection, reviseDocument } from '../platform/documents';
+import { getRevocationReference } from './revocations';
 import { getCodeReference } from './signInCodes';
 
 const DELETE_BATCH_SIZE = 500;
@@ -64,5 +65,6 @@ export async function deleteUserData(user: Caller): Promise<void> {
   }
   await deleteMatches(getPurchaseOwners().where('user_id', '==', user.id));
   await getSubscriptionReference(user.id).delete();
+  await getRevocationReference(user.id).delete();
   await getCodeReference(user.email).delete();
 }

@@ -1,21 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
-
 import { getAuth } from 'firebase-admin/auth';
 
 import { VERIFY_MAGIC_CODE } from '../../../src/domain/callables/accounts';
-import { MS_PER_SECOND } from '../../../src/domain/time/units';
 import { createPublicCallable } from '../platform/callables';
 import { findCaller, findUser } from '../platform/callers';
+import { revokeCredentials } from './revocations';
 import { consumeCode } from './signInCodes';
-
-/** Invalidates the password and every token of `userId`. */
-async function revokeCredentials(userId: string): Promise<void> {
-  await getAuth().updateUser(userId, { password: randomUUID() });
-  // Revocation has a resolution of one second, and spares a token issued within the same second.
-  await setTimeout(MS_PER_SECOND);
-  await getAuth().revokeRefreshTokens(userId);
-}
 
 export const verifyMagicCode = createPublicCallable(
   VERIFY_MAGIC_CODE,
