@@ -7,8 +7,15 @@ service cloud.firestore {
 
     // Membership and plan
 
+    // When a code proves an address from outside its account, whoever registered it loses access,
+    // although their ID token has not expired.
+    function isRevoked() {
+      return !request.auth.token.get('email_verified', false)
+        && exists(/databases/$(database)/documents/revocations/$(request.auth.uid));
+    }
+
     function isSignedIn() {
-      return request.auth != null;
+      return request.auth != null && !isRevoked();
     }
 
     function isCaller(userId) {

@@ -18,7 +18,14 @@ import {
 const MEMBERS = ['member', 'admin', 'owner'];
 const ADMINS = ['admin', 'owner'];
 const COLLECTIONS = Object.keys(DOCUMENT_BUILDERS);
-const SERVER_ONLY_COLLECTIONS = ['invitations', 'signInCodes', 'usageCounters', 'purchases'];
+const SERVER_ONLY_COLLECTIONS = [
+  'invitations',
+  'signInCodes',
+  'usageCounters',
+  'revocations',
+  'subscriptions',
+  'purchaseOwners',
+];
 
 describe('reading', () => {
   test.each([
@@ -292,5 +299,19 @@ describe('documents that the server creates', () => {
         tryWrite(actor, collectionName, { id: actor, workspace_id: WORKSPACE }),
       ),
     ).toEqual([]);
+  });
+});
+
+describe("after a revocation, the member's unverified token", () => {
+  beforeEach(() => seedDocument('revocations', { id: 'member' }));
+
+  test('cannot read the workspace', async () => {
+    expect(await listAllowedActors((actor) => tryGet(actor, 'workspaces', WORKSPACE))).toEqual(
+      ADMINS,
+    );
+  });
+
+  test('cannot create an entry', async () => {
+    expect(await listAllowedActors((actor) => tryOwnWrite(actor, 'timeEntries'))).toEqual(ADMINS);
   });
 });
