@@ -28,6 +28,14 @@ export function useInactivityPrompt(entryId: string): void {
   const isAwaitingSync = useSyncState((state) => hasSync && state.isConnecting);
   const isOpenRef = useRef(false);
 
+  // Closing the workspace also closes the prompt, which must not count as an answer.
+  useEffect(
+    () => () => {
+      isOpenRef.current = false;
+    },
+    [],
+  );
+
   // A screen reader activates controls without touches, so navigation counts as interaction too.
   useEffect(
     () => container.addListener('state', () => recordInteraction(store)),
@@ -38,6 +46,7 @@ export function useInactivityPrompt(entryId: string): void {
     async function askAboutIdleTime() {
       isOpenRef.current = true;
       const answer = await openPrompt('Inactivity', { entryId });
+      if (!isOpenRef.current) return;
       isOpenRef.current = false;
       const entry = selectRunningEntry(store.getState());
       const schedule = selectIdleSchedule(store.getState());
