@@ -205,6 +205,8 @@ describe('Settings', () => {
 describe('account deletion', () => {
   async function requestDeletion(response) {
     const { services } = await renderApp();
+    // Reanimated must register the timeline's frame callback before the timeline unmounts.
+    await advanceTime(100);
     answerCall(services, 'deleteAccount', response);
     await openTab('Settings');
     await pressButton('Delete account');
