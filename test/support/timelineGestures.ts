@@ -9,13 +9,19 @@ import { getYAfter, type GridPoint } from '../../src/domain/drag/geometry';
 import { DEFAULT_PIXELS_PER_HOUR } from '../../src/domain/drag/viewportMotion';
 import type { DocumentTables } from '../../src/domain/tables/documentTables';
 import { formatClockTime } from '../../src/locales/dateFormats';
-import { TEST_DATE, parseTime } from './documents';
-import { advanceTime } from './renderApp';
+import { TEST_DATE, buildEntry, parseTime } from './documents';
+import { advanceTime, renderApp } from './renderApp';
 
 const TOUCHES_DOWN = 1;
 const FRAME_DURATION_MS = 20;
 /** A viewport in which no time is near the bottom edge, so that a drag never auto-scrolls. */
 const WHOLE_DAY_HEIGHT = 10_000;
+
+/** Renders one entry from 09:00 to 10:00, unless `overrides` give other times. */
+export async function renderEntry(overrides = {}) {
+  const entry = buildEntry({ description: 'Design', ...overrides });
+  return { entry, ...(await renderApp({ timeEntries: [entry] })) };
+}
 
 interface PointOptions {
   /** From 0 at the left of the area beside the hour labels to 1 at its right. */

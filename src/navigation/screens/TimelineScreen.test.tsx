@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { scrollTo } from 'react-native-reanimated';
 
-import { buildEntry, buildProject, parseTime } from '../../../test/support/documents';
+import { buildEntry, parseTime } from '../../../test/support/documents';
 import {
   advanceTime,
   launchApp,
@@ -11,9 +11,7 @@ import {
   renderApp,
 } from '../../../test/support/renderApp';
 import {
-  dragAfterLongPress,
   getGridPoint,
-  listEntryTimes,
   longPressAt,
   pinchGrid,
   swipeGrid,
@@ -160,141 +158,6 @@ describe('the clock', () => {
 
     expect(getButton('Thu, 14 Jan, choose a date')).toBeVisible();
     expect(screen.getByTestId('now-line')).toHaveStyle({ top: '0%' });
-  });
-});
-
-describe('gaps', () => {
-  const timeEntries = [buildEntry(), buildEntry(parseRange('10:45', '12:00'))];
-
-  test('a gap shows its length', async () => {
-    await renderApp({ timeEntries });
-
-    expect(getButton('Fill the 0:45 gap, 10:00 to 10:45')).toHaveTextContent('+ 0:45 gap');
-  });
-
-  test.each([
-    ['Log work', false],
-    ['Log a break', true],
-  ])('a tap on a gap and "%s" fill it', async (choice, isBreak) => {
-    const { tables } = await renderApp({ timeEntries });
-
-    await tapGrid(getGridPoint('10:20'));
-    await pressButton(choice);
-
-    expect(tables.timeEntries.list()).toContainEqual(
-      expect.objectContaining({ ...parseRange('10:00', '10:45'), is_break: isBreak }),
-    );
-  });
-});
-
-describe('actions on the selected block', () => {
-  async function renderSelectedEntry() {
-    const entry = buildEntry({ description: 'Design', project_id: 'project1' });
-    const { tables } = await renderApp({ projects: [buildProject()], timeEntries: [entry] });
-    await longPressAt(getGridPoint('09:30'));
-    return tables;
-  }
-
-  test('Continue starts a timer with the same description and project', async () => {
-    const tables = await renderSelectedEntry();
-
-    await pressButton('Continue');
-
-    expect(tables.timeEntries.listRunning()).toMatchObject([
-      { description: 'Design', project_id: 'project1' },
-    ]);
-  });
-
-  test('Duplicate adds a copy after the entry', async () => {
-    await renderSelectedEntry();
-
-    await pressButton('Duplicate');
-
-    expect(getButton('Design, Website, 10:00 to 11:00, 1:00')).toBeVisible();
-  });
-
-  test('Split divides the entry at the chosen time', async () => {
-    const tables = await renderSelectedEntry();
-
-    await pressButton('Split');
-    await pressButton('5 minutes later');
-    await pressButton('Split in two');
-
-    expect(listEntryTimes(tables)).toEqual(['09:00-09:35', '09:35-10:00']);
-  });
-
-  test('Move to another day keeps the clock times', async () => {
-    const tables = await renderSelectedEntry();
-
-    await pressButton('Move to another day');
-    await pressButton('Mon, 11 Jan 2027');
-
-    expect(tables.timeEntries.list()).toMatchObject([parseRange('09:00', '10:00', MONDAY)]);
-  });
-
-  test('Mark as break takes the entry out of the total', async () => {
-    await renderSelectedEntry();
-
-    await pressButton('Mark as break');
-
-    expect(screen.getByRole('heading', { name: 'Daily total 0:00, 1:00 break' })).toBeVisible();
-  });
-
-  test('Delete removes the entry', async () => {
-    const tables = await renderSelectedEntry();
-
-    await pressButton('Delete');
-
-    expect(listEntryTimes(tables)).toEqual([]);
-  });
-
-  test.each(['Duplicate', 'Mark as break', 'Delete'])('Undo reverts %s', async (action) => {
-    const tables = await renderSelectedEntry();
-    await pressButton(action);
-
-    await pressButton('Undo');
-
-    expect(tables.timeEntries.list()).toMatchObject([
-      { ...parseRange('09:00', '10:00'), is_break: false },
-    ]);
-  });
-
-  test.each([
-    ['Split', 'Split in two'],
-    ['Move to another day', 'Mon, 11 Jan 2027'],
-  ])('Undo reverts %s', async (action, confirmation) => {
-    const tables = await renderSelectedEntry();
-    await pressButton(action);
-    await pressButton(confirmation);
-
-    await pressButton('Undo');
-
-    expect(tables.timeEntries.list()).toMatchObject([parseRange('09:00', '10:00')]);
-  });
-
-  test('a tap on empty space ends the selection', async () => {
-    await renderSelectedEntry();
-
-    await tapGrid(getGridPoint('13:00'));
-
-    expect(screen.queryByRole('button', { name: 'Duplicate' })).toBeNull();
-  });
-});
-
-describe('a break dragged over work', () => {
-  test.each([
-    ['Cut it out', ['09:00-12:00', '12:00-12:30', '12:30-14:00']],
-    ['Keep both', ['09:00-14:00', '12:00-12:30']],
-  ])('"%s" leaves %j', async (choice, expectedTimes) => {
-    const lunch = buildEntry({ ...parseRange('14:00', '14:30'), is_break: true });
-    const { tables } = await renderApp({
-      timeEntries: [buildEntry(parseRange('09:00', '14:00')), lunch],
-    });
-
-    await dragAfterLongPress(getGridPoint('14:15'), getGridPoint('12:15'));
-    await pressButton(choice);
-
-    expect(listEntryTimes(tables)).toEqual(expectedTimes);
   });
 });
 
