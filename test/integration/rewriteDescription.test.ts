@@ -111,6 +111,15 @@ describe('with the production provider', () => {
     await expectRefusalBeforeModelCall(runFunction(user, workspace), 'forbidden');
   });
 
+  test('rewriteDescription does not count a refused call against the quota', async () => {
+    const { workspace: otherWorkspace } = await createAccount('team');
+    const { user, workspace } = await createAccount('solo_pro');
+    await seedRequests(user, 29, Date.now());
+    await expectRefusalBeforeModelCall(runFunction(user, otherWorkspace), 'forbidden');
+
+    await expect(runFunction(user, workspace)).resolves.toEqual({ text: 'Fixed.' });
+  });
+
   test('rewriteDescription calls no model after 500 requests in a day', async () => {
     const { user, workspace } = await createAccount('solo_pro');
     await seedRequests(user, 500, Date.now() - MS_PER_HOUR);

@@ -4,8 +4,8 @@ import type { z } from 'zod';
 import { AI_REQUESTS_PER_DAY, AI_REQUESTS_PER_MINUTE } from '../../../src/domain/ai/requestLimits';
 import type { CallableContract } from '../../../src/domain/callables/callable';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../../src/domain/time/units';
-import { authorizeMember, type WorkspaceAccess } from '../platform/authorization';
-import { createUserCallable } from '../platform/callables';
+import type { WorkspaceAccess } from '../platform/authorization';
+import { createWorkspaceCallable } from '../platform/callables';
 import { createFailure } from '../platform/failures';
 import { consumeQuota } from '../platform/rateLimits';
 import { AiError } from './AiError';
@@ -32,13 +32,8 @@ export function createAiCallable<
     context: WorkspaceAccess & { signal: AbortSignal },
   ) => Promise<z.input<Response>>,
 ) {
-  return createUserCallable(contract, async (input, { caller }) => {
-    // The two checks run concurrently to save a round trip, so a refused call is counted too.
-    const authorization = authorizeMember(caller.id, input.workspaceId, { feature });
-    const quotaCheck = consumeQuota(`ai_${caller.id}`, AI_LIMITS);
-    await Promise.allSettled([authorization, quotaCheck]);
-    const access = await authorization;
-    const limit = await quotaCheck;
+  return createWorkspaceCallable(contract, { feature }, async (input, { caller, ...access }) => {
+    const limit = await consumeQuota(`ai_${caller.id}`, AI_LIMITS);
     if (limit) {
       throw createFailure(
         limit.reason,
