@@ -5,6 +5,7 @@ import {
   readDate,
   readLabelledNumber,
   readNegativeNumber,
+  readOneToOne,
   readQuantity,
 } from './numeralReaders';
 import type { Fact, Token, TokenReader } from './token';
@@ -16,6 +17,7 @@ const TOKEN_READERS: readonly TokenReader[] = [
   readVerbatimIdentifier,
   readDate,
   readClockTime,
+  readOneToOne,
   readNegativeNumber,
   readQuantity,
   readLabelledNumber,

@@ -10,6 +10,7 @@ const MENTION_PATTERN = /(?<!\w)@[\p{Lu}\p{Ll}_](?:[.-]?[\p{Lu}\p{Ll}\d_])*/uy;
 const TICKET_ID_PATTERN =
   /(?!(?:mid|pre|post|re)-(?:[a-z]|20\d\d\b(?!-)))(?:[a-z][a-z\d]{0,19}-){1,3}\d+(?:[.-]\d+)*[a-z\d]*/iy;
 const SYMBOL_PATTERN = /[a-z_]\w{0,99}(?:(?:\.|::)[a-z_]\w{0,99}|(?<=\d)\.\d+){0,12}/iy;
+const VERB_AFTER_POINT_PATTERN = /^[a-z]+\.([a-z]{3,}ed|built|made|met|ran|sent|wrote)$/;
 
 /** Identifiers that are compared as written, apart from case. */
 const VERBATIM_PATTERNS = [
@@ -110,6 +111,8 @@ export function readTicketId(text: string, index: number): Token | null {
 
 function isCodeSymbol(symbol: string): boolean {
   if (/\d|[a-z]_+[a-z]|^__[a-z]/i.test(symbol)) return true;
+  // "eCommerce" and "iPhone" are words.
+  if (/^[ei][A-Z][a-z]+$/.test(symbol)) return false;
   // Shorter mixed-case words are abbreviations such as "SaaS" and "GmbH".
   if (symbol.length > 4 && /[a-z][A-Z]|^[A-Z]{3,}[a-z]{4}/.test(symbol)) return true;
   const isAbbreviation = /^[a-z](?:\.[a-z]{1,2})+$|^(?:ph|etc|vs|approx|incl|tel|bzw|inkl)\./i.test(
@@ -129,5 +132,11 @@ export function readCodeSymbol(text: string, index: number): Token | null {
   const isMarkedAsCode =
     text.startsWith('()', end) || (text[index - 1] === '`' && text[end] === '`');
   if (!isMarkedAsCode && !isCodeSymbol(symbol)) return null;
-  return { end, keys: [key, ...(PRODUCT_ALIASES.get(key) ?? [])] };
+  // "nav.tested" can be two clauses without a space, so the verb alone also matches it.
+  const verb = isMarkedAsCode ? undefined : VERB_AFTER_POINT_PATTERN.exec(key)?.[1];
+  return {
+    end,
+    keys: [key, ...(PRODUCT_ALIASES.get(key) ?? [])],
+    componentKeys: verb ? [[verb]] : undefined,
+  };
 }

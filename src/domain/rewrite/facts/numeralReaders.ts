@@ -6,7 +6,7 @@ const CLOCK_TIME_PATTERN =
   /(\d\d?)(?::(\d\d)|(?:\.(\d\d))?(?= ?[ap]\.?m\b))(?: ?([ap])\.?m\b)?(?!\d)/iy;
 /** An abbreviated label that a rewrite may spell out: "v2.1", "ch3", "p.12", "Q3", "x2". */
 const LABELLED_NUMBER_PATTERN =
-  /(?:(?:v|ver|rev|ch|kap|pp?|pg|pt|no|nr|ep|fig|inv|rm|rnd|wk|kw|q|r|x)\.?|(?:phase|step|top|on|to)-?)(\d+(?:\.\d+)*)(?!\w|\.\d)/iy;
+  /(?:(?:v|ver|rev|ch|kap|pp?|pg|pt|no|nr|ep|fig|inv|rm|rnd|wk|kw|q|r|x)\.?|(?:phase|step|top|on|to)-?|version )(\d+(?:\.\d+)*)(?!\w|\.\d)/iy;
 const NUMERAL_PATTERN =
   /\d{1,3}(?:[ ']\d{3}){1,4}(?:[.,]\d+)?(?!\d)|\d+(?:[.,]\d+)*|(?<=^|[ $€£])\.\d+/y;
 const GROUPED_NUMERAL_PATTERN = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d+)?$/;
@@ -15,18 +15,19 @@ const MILLIONS_SUFFIX_PATTERN =
   / ?(?:mio|millions?|millionen|millones)\b|(?<=[$€£][\d.,]{1,8})m\b/iy;
 /** A hyphen is a minus sign unless it is a bullet, part of a range, or a dash before "2h" or "20%". */
 const NEGATIVE_NUMBER_PATTERN = /(?<=[a-z:=] )-(\d+(?:[.,]\d+)?)(?![\w%]|[.,:]\d)/iy;
+const ONE_TO_ONE_PATTERN = /1-2-1(?![-.]?\d)/y;
 const PREVIOUS_WORD_PATTERN = /(?<=\b([a-z]{1,20}) ?)/iy;
 const NEXT_WORD_PREFIX_PATTERN = / (\S{3})/y;
+
+function trimZeros(numeral: string): string {
+  return numeral.replace(/^0+(?=\d)/, '').replace(/^(\d+)\.0+$/, '$1');
+}
 
 /** Removes grouping and leading zeros from `numeral`, and writes its decimal separator as a point. */
 function normalizeNumeral(numeral: string): string {
   const groupSeparator = GROUPED_NUMERAL_PATTERN.exec(numeral)?.[1];
-  return (groupSeparator ? numeral.replaceAll(groupSeparator, '') : numeral)
-    .replace(/[ ']/g, '')
-    .replaceAll(',', '.')
-    .replace(/^0+(?=\d)/, '')
-    .replace(/^\./, '0.')
-    .replace(/^(\d+)\.0+$/, '$1');
+  const ungrouped = groupSeparator ? numeral.replaceAll(groupSeparator, '') : numeral;
+  return trimZeros(ungrouped.replace(/[ ']/g, '').replaceAll(',', '.').replace(/^\./, '0.'));
 }
 
 function listComponentKeys(components: readonly string[]): string[][] {
@@ -73,8 +74,15 @@ export function readLabelledNumber(text: string, index: number): Token | null {
   if (!spelling || !numeral) return null;
   return {
     end: index + spelling.length,
-    keys: [spelling.toLowerCase().replace('-', ''), normalizeNumeral(numeral)],
+    // The point of "v2.100" does not group thousands.
+    keys: [spelling.toLowerCase().replace('-', ''), trimZeros(numeral)],
   };
+}
+
+/** Reads "1-2-1", whose 2 stands for "to". */
+export function readOneToOne(text: string, index: number): Token | null {
+  const spelling = matchAt(ONE_TO_ONE_PATTERN, text, index)?.[0];
+  return spelling ? { end: index + spelling.length, keys: [spelling, '1'] } : null;
 }
 
 export function readNegativeNumber(text: string, index: number): Token | null {
@@ -128,6 +136,6 @@ export function readQuantity(text: string, index: number): Token | null {
     return { end: suffix?.end ?? end, keys: listQuantityKeys(quantity), componentKeys, quantity };
   }
 
-  const keys = [...listNumberKeys(value), ...listContextKeys(text, value, index, end)];
+  const keys = [...listNumberKeys(value), numeral, ...listContextKeys(text, value, index, end)];
   return { end, keys, componentKeys, quantity };
 }
