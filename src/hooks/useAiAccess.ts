@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AI_CONSENT_PREFERENCE } from '../store/aiConsentPreference';
@@ -25,7 +25,7 @@ export function useRequireAiConsent(): () => Promise<boolean> {
  * Returns the check that precedes every AI request: plan, connectivity, then consent. It shows the
  * Paywall, a toast or the consent sheet, and resolves to whether the request may be sent.
  */
-export function useRequireAiAccess(): (feature: 'ai' | 'voice') => Promise<boolean> {
+function useRequireAiAccess(): (feature: 'ai' | 'voice') => Promise<boolean> {
   const { t } = useTranslation();
   const { connectivity } = useServices();
   const requireFeature = useRequireFeature();
@@ -41,5 +41,24 @@ export function useRequireAiAccess(): (feature: 'ai' | 'voice') => Promise<boole
       return requireConsent();
     },
     [connectivity, requireFeature, requireConsent, showToast, t],
+  );
+}
+
+/**
+ * Returns a function that calls `openSheet` once access to `feature` is granted. It resolves to
+ * undefined when access is refused, or when an earlier call is still pending, as after a double tap.
+ */
+export function useAiGate(feature: 'ai' | 'voice') {
+  const requireAiAccess = useRequireAiAccess();
+  const isPendingRef = useRef(false);
+  return useCallback(
+    async <Result>(openSheet: () => Promise<Result>): Promise<Result | undefined> => {
+      if (isPendingRef.current) return undefined;
+      isPendingRef.current = true;
+      const result = (await requireAiAccess(feature)) ? await openSheet() : undefined;
+      isPendingRef.current = false;
+      return result;
+    },
+    [requireAiAccess, feature],
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_DESCRIPTION_LENGTH } from '../../domain/documents/limits';
+import { useAiGate } from '../../hooks/useAiAccess';
 import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePrompt } from '../../hooks/usePrompt';
@@ -12,7 +13,6 @@ import { SPACING } from '../../theme/tokens';
 import type { RewriteSource } from '../../types/rewriteRoutes';
 import { Button } from '../UI/Button';
 import { Typography } from '../UI/Typography';
-import { useRewriteGate } from './useRewriteGate';
 
 interface RewriteButtonProps extends RewriteSource {
   onChangeText: (text: string) => void;
@@ -28,7 +28,7 @@ function findDisabledReason(text: string, isOnline: boolean) {
 export function RewriteButton({ text, projectId, taskId, onChangeText }: RewriteButtonProps) {
   const { t } = useTranslation();
   const store = useAppStoreApi();
-  const runWithAccess = useRewriteGate();
+  const runWithAccess = useAiGate('ai');
   const openPrompt = usePrompt();
   const showToast = useToast();
   const disabledReason = findDisabledReason(text, useIsOnline());

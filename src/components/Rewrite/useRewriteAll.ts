@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { TimeEntry } from '../../domain/documents/timeEntry';
 import { listRewritableEntryIds } from '../../domain/rewrite/rewritableEntries';
+import { useAiGate } from '../../hooks/useAiAccess';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePrompt } from '../../hooks/usePrompt';
 import { useToast } from '../../hooks/useToast';
-import { useRewriteGate } from './useRewriteGate';
 
 /**
  * Returns a function that proposes rewrites for `entries`, and resolves when its sheet closes.
@@ -15,7 +15,7 @@ import { useRewriteGate } from './useRewriteGate';
 export function useRewriteAll(): (entries: readonly TimeEntry[]) => Promise<void> {
   const { t } = useTranslation();
   const userId = useAppStore((state) => state.user.id);
-  const runWithAccess = useRewriteGate();
+  const runWithAccess = useAiGate('ai');
   const openPrompt = usePrompt();
   const showToast = useToast();
 

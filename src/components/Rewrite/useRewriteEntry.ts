@@ -6,18 +6,18 @@ import {
   buildDescriptionChange,
   isReplacementCurrent,
 } from '../../domain/rewrite/descriptionChanges';
+import { useAiGate } from '../../hooks/useAiAccess';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useAppStoreApi } from '../../hooks/useAppStore';
 import { usePrompt } from '../../hooks/usePrompt';
 import { useToast } from '../../hooks/useToast';
 import { recordRewrite } from '../../store/recentRewrites';
-import { useRewriteGate } from './useRewriteGate';
 
 /** Returns a function that proposes a rewrite of a saved entry, and saves it with Undo on Accept. */
 export function useRewriteEntry(): (entry: TimeEntry) => Promise<void> {
   const { t } = useTranslation();
   const store = useAppStoreApi();
-  const runWithAccess = useRewriteGate();
+  const runWithAccess = useAiGate('ai');
   const openPrompt = usePrompt();
   const applyChanges = useApplyChanges();
   const showToast = useToast();
