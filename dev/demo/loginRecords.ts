@@ -38,6 +38,7 @@ export function buildLoginRecords(login: DemoLogin, now: number): DocumentRecord
         role,
         status: 'active',
         invite_email: getDemoEmail(name),
+        removed_by: null,
       },
     })),
     ...buildDemoRecords(workspace),

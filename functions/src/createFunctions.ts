@@ -7,7 +7,10 @@ import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { Mailer } from './mail/mailer';
 import { createRewriteDescription } from './rewrite/rewriteDescription';
 import { updateClient, updateProject, updateRate, updateTodo } from './sync/updateSharedDocument';
+import { createTeamFunctions } from './teams/createTeamFunctions';
+import { createWorkspace } from './workspaces/createWorkspace';
 import { ensureWorkspace } from './workspaces/ensureWorkspace';
+import { listWorkspaces } from './workspaces/listWorkspaces';
 
 /** Everything that differs between production, development and tests. */
 export interface FunctionDependencies {
@@ -21,6 +24,8 @@ export interface FunctionDependencies {
 export function createFunctions(dependencies: FunctionDependencies) {
   return {
     ensureWorkspace,
+    createWorkspace,
+    listWorkspaces,
     updateClient,
     updateProject,
     updateRate,
@@ -29,6 +34,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     verifyMagicCode,
     deleteAccount,
     rewriteDescription: createRewriteDescription(dependencies.getAiProvider),
+    ...createTeamFunctions(dependencies.mailer),
     ...createBillingFunctions(dependencies.receiptVerifier),
   };
 }

@@ -66,6 +66,7 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
     role: 'owner',
     status: 'active',
     invite_email: `${userId}@example.com`,
+    removed_by: null,
     ...overrides,
   };
 }

@@ -1,9 +1,11 @@
 import { getFirestore, type Query } from 'firebase-admin/firestore';
 
-import { clampTimerEnd } from '../../../src/domain/timer/timerChanges';
 import { getPurchaseOwners, getSubscriptionReference } from '../billing/subscriptions';
 import type { Caller } from '../platform/callers';
-import { getCollection, reviseDocument } from '../platform/documents';
+import { getCollection } from '../platform/documents';
+import { queryInvitationsFrom, queryInvitationsTo } from '../teams/invitationDocuments';
+import { endMembership } from '../teams/updateMember';
+import { readActiveMembers } from '../workspaces/memberships';
 import { getRevocationReference } from './revocations';
 import { getCodeReference } from './signInCodes';
 
@@ -40,26 +42,14 @@ export async function deleteWorkspaceData(workspaceId: string): Promise<void> {
   await getCollection('workspaces').doc(workspaceId).delete();
 }
 
-/** Marks the memberships of `userId` as removed and stops their timers. Their entries stay. */
-function endMemberships(userId: string): Promise<void> {
-  return getFirestore().runTransaction(async (transaction) => {
-    const members = await transaction.get(getCollection('members').where('user_id', '==', userId));
-    const runningEntries = await transaction.get(
-      getCollection('timeEntries').where('user_id', '==', userId).where('end', '==', null),
-    );
-    for (const snapshot of members.docs) {
-      transaction.set(snapshot.ref, reviseDocument(snapshot.data(), { status: 'removed' }));
-    }
-    for (const snapshot of runningEntries.docs) {
-      const entry = snapshot.data();
-      transaction.set(snapshot.ref, { ...entry, end: clampTimerEnd(entry.start, Date.now()) });
-    }
-  });
-}
-
-/** Deletes what `user` has outside their own workspaces. */
+/** Deletes what `user` has outside their own workspaces. Their entries in a team's workspace stay. */
 export async function deleteUserData(user: Caller): Promise<void> {
-  await endMemberships(user.id);
+  for (const member of await readActiveMembers(user.id)) {
+    await endMembership(member.workspace_id, user.id, user.id);
+  }
+  await deleteMatches(queryInvitationsFrom(user.id));
+  // An invitation to an unverified address may be meant for someone else.
+  if (user.isEmailVerified) await deleteMatches(queryInvitationsTo(user.email));
   for (const name of PRIVATE_COLLECTIONS) {
     await deleteMatches(getFirestore().collection(name).where('user_id', '==', user.id));
   }

@@ -28,6 +28,7 @@ export const membershipSchema = z.object({
     role: z.enum(ROLES),
     status: z.enum(MEMBER_STATUSES),
     invite_email: z.string(),
+    removed_by: idSchema.nullable().default(null),
   }),
 });
 
@@ -42,5 +43,8 @@ export const ENSURE_WORKSPACE = {
     time_zone: true,
     week_start: true,
   }),
-  response: membershipSchema,
+  response: membershipSchema.extend({
+    /** The workspace that a new device opens first, in place of the personal one. */
+    teamMembership: membershipSchema.nullable().default(null),
+  }),
 };

@@ -11,6 +11,8 @@ export interface Member extends SyncFields {
   role: Role;
   status: (typeof MEMBER_STATUSES)[number];
   invite_email: string;
+  /** The user who ended the membership: `user_id` when the member left. */
+  removed_by: string | null;
 }
 
 export function getMemberId(workspaceId: string, userId: string): string {
