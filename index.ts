@@ -3,16 +3,19 @@ import { registerRootComponent } from 'expo';
 import { createApp } from './src/navigation/createApp';
 import { unavailableBilling } from './src/services/billing';
 import { createDeviceCalendarAccess } from './src/services/calendars/deviceCalendarAccess';
+import { createProviderAuthorizers } from './src/services/calendars/providerAuthorizers';
 import { createDeviceServices } from './src/services/deviceServices';
 import { readFirebaseOptions } from './src/services/firebase/firebaseOptions';
 import { createFirebaseServices } from './src/services/firebase/firebaseServices';
 import { initializeFirebase } from './src/services/firebase/initializeFirebase';
 
+const firebaseServices = createFirebaseServices(initializeFirebase(readFirebaseOptions()));
+
 const { App } = createApp({
   ...createDeviceServices(),
-  ...createFirebaseServices(initializeFirebase(readFirebaseOptions())),
+  ...firebaseServices,
   billing: unavailableBilling,
-  calendars: createDeviceCalendarAccess(),
+  calendars: createDeviceCalendarAccess(createProviderAuthorizers(firebaseServices.callFunction)),
 });
 
 registerRootComponent(App);

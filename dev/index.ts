@@ -1,11 +1,11 @@
 import { registerRootComponent } from 'expo';
 
 import { createApp } from '../src/navigation/createApp';
-import { createDeviceCalendarAccess } from '../src/services/calendars/deviceCalendarAccess';
 import { createDeviceServices } from '../src/services/deviceServices';
 import { createFirebaseServices } from '../src/services/firebase/firebaseServices';
 import { initializeFirebase } from '../src/services/firebase/initializeFirebase';
 import { deviceStorage } from '../src/services/storage/deviceStorage';
+import { createDevCalendarAccess } from './calendars/devCalendarAccess';
 import { getEmulatorHost } from './emulatorHost';
 import { EMULATOR_OPTIONS, connectEmulators } from './emulators';
 import { createFakeBilling } from './fakeBilling';
@@ -21,7 +21,7 @@ const { App } = createApp({
   ...createDeviceServices(),
   ...createFirebaseServices(firebaseClients),
   billing: fakeBilling,
-  calendars: createDeviceCalendarAccess(),
+  calendars: createDevCalendarAccess(),
 });
 
 registerRootComponent(App);

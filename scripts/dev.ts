@@ -4,6 +4,8 @@ import { networkInterfaces } from 'node:os';
 import { context } from 'esbuild';
 
 import { describeAiProvider } from '../dev/ai/selectAiProvider';
+import { startCalendarServer } from '../dev/calendars/calendarServer';
+import { CALENDAR_SERVER_PORT } from '../dev/calendars/calendarServerSettings';
 import { DEMO_LOGINS, DEMO_PASSWORD, getDemoEmail } from '../dev/demo/demoLogins';
 import { seedDemoLogins } from '../dev/demo/seedDemoLogins';
 import { printMessage, startMailServer } from '../dev/mailServer';
@@ -52,6 +54,7 @@ Expo Go     ${phoneUrls.join(' or ')}
 Emulators   ${emulatorPorts.join(', ')}; data is kept in ${DATA_DIRECTORY}
 Network     ${isLan ? 'open to the local network' : 'this computer only; for a phone: npm run dev -- --lan'}
 Mail        printed here
+Calendars   demo meetings on port ${CALENDAR_SERVER_PORT}; connect in Settings
 AiProvider  ${aiProviderName}
 
 Test logins, all with the password ${DEMO_PASSWORD}
@@ -83,10 +86,12 @@ void runScript(async () => {
   const aiProviderName = describeAiProvider(process.env);
   await requireFreePort(METRO_PORT, 'Expo');
   await requireFreePort(MAIL_SERVER_PORT, 'the mail server');
+  await requireFreePort(CALENDAR_SERVER_PORT, 'the calendar server');
 
   const configPath = isLan ? writeLanConfig() : undefined;
   const functionsBundler = await context(DEV_FUNCTIONS_BUNDLE);
   const stopMailServer = await startMailServer(printMessage);
+  const calendarServer = await startCalendarServer();
   try {
     await runWithEmulators({ configPath, dataDirectory: DATA_DIRECTORY }, async () => {
       await seedDemoLogins(EMULATOR_ENVIRONMENT);
@@ -95,6 +100,6 @@ void runScript(async () => {
       await runExpo(isLan, flags.includes('--interactive'));
     });
   } finally {
-    await Promise.all([functionsBundler.dispose(), stopMailServer()]);
+    await Promise.all([functionsBundler.dispose(), stopMailServer(), calendarServer.close()]);
   }
 });

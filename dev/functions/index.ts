@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createSmtpMailer } from '../../functions/src/mail/mailer';
 import { selectAiProvider } from '../ai/selectAiProvider';
+import { getLocalCalendarSettings } from '../calendars/calendarServerSettings';
 import { fakeReceiptVerifier } from '../fakeReceipts';
 import { LOCAL_MAIL_SETTINGS } from '../mailSettings';
 
@@ -11,5 +12,6 @@ initializeApp();
 module.exports = createFunctions({
   mailer: createSmtpMailer(LOCAL_MAIL_SETTINGS),
   receiptVerifier: fakeReceiptVerifier,
+  calendarSettings: getLocalCalendarSettings(),
   getAiProvider: () => selectAiProvider(process.env),
 });

@@ -4,6 +4,8 @@ import { verifyMagicCode } from './accounts/verifyMagicCode';
 import type { AiProvider } from './ai/aiProvider';
 import { createBillingFunctions } from './billing/createBillingFunctions';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
+import type { CalendarSettings } from './calendars/calendarSettings';
+import { createCalendarFunctions } from './calendars/createCalendarFunctions';
 import type { Mailer } from './mail/mailer';
 import { createRewriteDescription } from './rewrite/rewriteDescription';
 import { updateClient, updateProject, updateRate, updateTodo } from './sync/updateSharedDocument';
@@ -16,6 +18,7 @@ import { listWorkspaces } from './workspaces/listWorkspaces';
 export interface FunctionDependencies {
   mailer: Mailer;
   receiptVerifier: ReceiptVerifier;
+  calendarSettings: CalendarSettings;
   /** Called for each request, so that missing model settings fail only the AI functions. */
   getAiProvider: () => AiProvider;
 }
@@ -36,5 +39,6 @@ export function createFunctions(dependencies: FunctionDependencies) {
     rewriteDescription: createRewriteDescription(dependencies.getAiProvider),
     ...createTeamFunctions(dependencies.mailer),
     ...createBillingFunctions(dependencies.receiptVerifier),
+    ...createCalendarFunctions(dependencies.calendarSettings),
   };
 }

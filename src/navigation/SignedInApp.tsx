@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { StorageNotices } from '../components/App/StorageNotices';
 import { ThemeScope } from '../components/App/ThemeScope';
+import { CalendarScope } from '../components/Calendars/CalendarScope';
 import { SyncNotices } from '../components/Sync/SyncNotices';
 import { SyncScope } from '../components/Sync/SyncScope';
 import { InteractionTracker } from '../components/Timer/InteractionTracker';
@@ -33,7 +34,9 @@ export function SignedInApp() {
           <InteractionTracker>
             <StorageNotices>
               <SyncNotices onOpenEntry={openEntry} onOpenSettings={openSettings}>
-                <RootNavigator />
+                <CalendarScope>
+                  <RootNavigator />
+                </CalendarScope>
               </SyncNotices>
             </StorageNotices>
           </InteractionTracker>

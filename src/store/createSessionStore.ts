@@ -70,6 +70,11 @@ export function createSessionStore(
     );
   }
 
+  /** Never rejects, because a keychain failure must not keep the user signed in. */
+  async function removeCalendarCredentials(user: SessionUser): Promise<void> {
+    await services.calendars.credentials?.removeUserCredentials(user.id).catch(() => undefined);
+  }
+
   return createStore<SessionState>()((set, get) => {
     async function openSession(user: SessionUser): Promise<void> {
       set({ session: { status: 'opening', user } });
@@ -90,6 +95,7 @@ export function createSessionStore(
       if ('user' in session && session.user.id === user?.id) return;
       if (session.status === 'signedOut' && !user) return;
       await flushStorage();
+      if ('user' in session) await removeCalendarCredentials(session.user);
       await cache.writeUser(user);
       if (user) await openSession(user);
       else set({ session: { status: 'signedOut' } });
@@ -99,6 +105,7 @@ export function createSessionStore(
       try {
         await services.storage.erasePrefix(getUserKeyPrefix(user.id));
       } finally {
+        await removeCalendarCredentials(user);
         await cache.writeUser(null);
         await services.auth.signOut();
         set({ session: { status: 'signedOut', isAccountDeleted: true } });

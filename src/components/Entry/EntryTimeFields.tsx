@@ -18,10 +18,12 @@ import { TextField } from '../UI/TextField';
 import { formatDurationWithUnits } from './entryText';
 import { useFieldRowStyles } from './useFieldRowStyles';
 
+type TimeValues = Pick<EntryFormValues, 'start' | 'end' | 'durationText'>;
+
 interface EntryTimeFieldsProps {
-  values: EntryFormValues;
+  values: TimeValues;
   errors: { end?: string; durationText?: string };
-  onChange: (values: Partial<EntryFormValues>) => void;
+  onChange: (values: Partial<TimeValues>) => void;
 }
 
 export function EntryTimeFields({ values, errors, onChange }: EntryTimeFieldsProps) {

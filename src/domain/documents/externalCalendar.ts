@@ -5,9 +5,11 @@ import { timestampSchema, type SyncFields } from './fields';
 export const CALENDAR_PROVIDERS = ['google', 'microsoft', 'apple'] as const;
 export type CalendarProvider = (typeof CALENDAR_PROVIDERS)[number];
 
+export const MAX_CALENDAR_COUNT = 50;
+
 export const externalCalendarFieldsSchema = z.strictObject({
   provider: z.enum(CALENDAR_PROVIDERS),
-  calendar_ids: z.array(z.string().min(1).max(1024)).max(50),
+  calendar_ids: z.array(z.string().min(1).max(1024)).max(MAX_CALENDAR_COUNT),
   last_sync_at: timestampSchema.nullable(),
   status: z.enum(['ok', 'error', 'reauth']),
   error: z.string().max(200).nullable(),

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { EventForm } from '../../components/Calendars/EventForm';
+import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
+import { useAppStore } from '../../hooks/useAppStore';
+import type { RootScreenProps } from '../../types/routes';
+
+export function ExternalEventEditorSheet({ route }: RootScreenProps<'ExternalEventEditor'>) {
+  const { t } = useTranslation();
+  const event = useAppStore((state) => state.tables.externalEvents.get(route.params.eventId));
+  if (!event) return <UnavailableSheet message={t('externalEvent.unavailable')} />;
+  return <EventForm event={event} />;
+}
