@@ -25,7 +25,7 @@ function convertToPastTense(words: readonly string[]): readonly string[] {
 }
 
 /** Capitalises a plain first word, and leaves an identifier or a URL as it is. */
-function capitalizeSentence(sentence: string): string {
+export function capitalizeSentence(sentence: string): string {
   return sentence.replace(/^\p{Ll}(?=\p{Ll}*(?:[,;:]? |\.?$))/u, (letter) => letter.toUpperCase());
 }
 

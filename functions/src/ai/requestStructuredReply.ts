@@ -10,9 +10,10 @@ export interface PromptMessage {
 
 export interface StructuredPrompt<Reply> {
   name: string;
-  /** Give it no length limits: they break llama.cpp's grammar. Check lengths on the result. */
   replySchema: z.ZodType<Reply>;
-  /** They must describe the reply's shape too, because a server can ignore `replySchema`. */
+  /** The schema that the server receives, when it is stricter than `replySchema`. */
+  requestedSchema?: z.ZodType;
+  /** They must describe the reply's shape too, because a server can ignore the schema. */
   messages: PromptMessage[];
 }
 
@@ -21,6 +22,25 @@ const choiceSchema = z.object({
   message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
 });
 const completionSchema = z.object({ choices: z.array(choiceSchema) });
+
+/** Limits can break llama.cpp's grammar, so they are checked only on the reply. */
+const OMITTED_KEYWORDS = [
+  'minLength',
+  'maxLength',
+  'minimum',
+  'exclusiveMinimum',
+  'maximum',
+  'pattern',
+  'format',
+  'default',
+];
+
+function buildJsonSchema(schema: z.ZodType) {
+  const { $schema: _dialect, ...jsonSchema } = z.toJSONSchema(schema, {
+    override: ({ jsonSchema: node }) => OMITTED_KEYWORDS.forEach((keyword) => delete node[keyword]),
+  });
+  return jsonSchema;
+}
 
 function parseContent(completion: unknown): unknown {
   const choice = completionSchema.safeParse(completion).data?.choices[0];
@@ -40,10 +60,10 @@ function parseContent(completion: unknown): unknown {
 /** Sends `prompt` to an OpenAI-compatible server, and returns the reply that passed its schema. */
 export async function requestStructuredReply<Reply>(
   settings: ModelSettings,
-  { name, replySchema, messages }: StructuredPrompt<Reply>,
+  { name, replySchema, requestedSchema = replySchema, messages }: StructuredPrompt<Reply>,
   signal: AbortSignal,
 ): Promise<Reply> {
-  const { $schema: _dialect, ...schema } = z.toJSONSchema(replySchema);
+  const schema = buildJsonSchema(requestedSchema);
   // No optional parameter is sent, because some servers reject those that they do not know.
   const completion = await callModelServer(settings, signal, (client) =>
     client.chat.completions.create(
