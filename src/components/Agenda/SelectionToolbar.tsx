@@ -11,6 +11,7 @@ import { defineStyles } from '../../theme/useTheme';
 import { useDeleteEntries } from '../Entry/useDeleteEntries';
 import { usePickProject } from '../Entry/usePickProject';
 import { useRewriteAll } from '../Rewrite/useRewriteAll';
+import { useRewriteDisabledReason } from '../Rewrite/useRewriteDisabledReason';
 import { Icon, type IconName } from '../UI/Icon';
 import { Touchable } from '../UI/Touchable';
 import { Typography } from '../UI/Typography';
@@ -21,6 +22,13 @@ interface SelectionToolbarProps {
   onDone: () => void;
 }
 
+interface SelectionAction {
+  label: string;
+  icon: IconName;
+  disabledReason?: ReturnType<typeof useRewriteDisabledReason>;
+  onPress: () => void;
+}
+
 export function SelectionToolbar({ entries, onDone }: SelectionToolbarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -29,6 +37,7 @@ export function SelectionToolbar({ entries, onDone }: SelectionToolbarProps) {
   const pickProject = usePickProject();
   const deleteEntries = useDeleteEntries();
   const rewriteAll = useRewriteAll();
+  const rewriteDisabledReason = useRewriteDisabledReason(entries);
   const count = entries.length;
 
   async function updateEntries(changes: Change[]) {
@@ -55,23 +64,24 @@ export function SelectionToolbar({ entries, onDone }: SelectionToolbarProps) {
     if (await deleteEntries(entries.map((entry) => entry.id))) onDone();
   }
 
-  const actions: { label: string; icon: IconName; onPress: () => void }[] = [
+  const actions: SelectionAction[] = [
     { label: t('agenda.actions.project'), icon: 'folder-outline', onPress: handleProject },
     { label: t('agenda.actions.billable'), icon: 'cash-outline', onPress: handleBillable },
     {
       label: t('agenda.actions.rewrite'),
       icon: 'sparkles-outline',
+      disabledReason: count > 0 ? rewriteDisabledReason : null,
       onPress: () => rewriteAll(entries),
     },
     { label: t('common.delete'), icon: 'trash-outline', onPress: handleDelete },
   ];
   return (
     <View role="toolbar" style={styles.toolbar}>
-      {actions.map(({ label, icon, onPress }) => (
+      {actions.map(({ label, icon, disabledReason, onPress }) => (
         <Touchable
           key={icon}
-          aria-label={label}
-          disabled={count === 0}
+          aria-label={disabledReason?.text ?? label}
+          disabled={count === 0 || Boolean(disabledReason)}
           onPress={onPress}
           style={styles.action}
         >
@@ -82,7 +92,7 @@ export function SelectionToolbar({ entries, onDone }: SelectionToolbarProps) {
             maxFontSizeMultiplier={1.3}
             isCentered
           >
-            {label}
+            {disabledReason?.shortText ?? label}
           </Typography>
         </Touchable>
       ))}

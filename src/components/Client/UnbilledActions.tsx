@@ -10,7 +10,9 @@ import { useToast } from '../../hooks/useToast';
 import { shareText } from '../../services/shareText';
 import { SPACING } from '../../theme/tokens';
 import { useRewriteAll } from '../Rewrite/useRewriteAll';
+import { useRewriteDisabledReason } from '../Rewrite/useRewriteDisabledReason';
 import { Button } from '../UI/Button';
+import { Typography } from '../UI/Typography';
 import { formatUnbilledSummary } from './formatUnbilledSummary';
 
 interface UnbilledActionsProps {
@@ -24,6 +26,7 @@ export function UnbilledActions({ client, unbilled }: UnbilledActionsProps) {
   const currency = useAppStore((state) => state.workspace.currency);
   const showToast = useToast();
   const rewriteAll = useRewriteAll();
+  const rewriteDisabledReason = useRewriteDisabledReason(unbilled.entries);
   const hasEntries = unbilled.entries.length > 0;
 
   async function handleShare() {
@@ -53,9 +56,15 @@ export function UnbilledActions({ client, unbilled }: UnbilledActionsProps) {
             variant="secondary"
             isCompact
             style={styles.button}
+            isDisabled={rewriteDisabledReason !== null}
             onPress={() => rewriteAll([...unbilled.entries].sort(compareByStart))}
           />
         </View>
+      )}
+      {hasEntries && rewriteDisabledReason && (
+        <Typography variant="caption" color="textSecondary" isCentered>
+          {rewriteDisabledReason.text}
+        </Typography>
       )}
       <Button
         label={t('unbilled.markBilledAction')}
