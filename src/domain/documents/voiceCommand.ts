@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { VoiceAction } from '../voice/voiceAction';
 import type { SyncFields } from './fields';
 
 export const voiceCommandFieldsSchema = z.strictObject({
@@ -13,5 +14,5 @@ export interface VoiceCommand extends VoiceCommandFields, SyncFields {
   user_id: string;
   created_at: number;
   transcript: string;
-  actions: unknown[];
+  actions: VoiceAction[];
 }

@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { projectFieldsSchema } from '../../domain/documents/project';
+import { parseDurationMs } from '../../domain/entries/parseDurationMs';
+import type { ActionFormValues } from '../../domain/voice/actionForm';
+import type { FormFields } from '../../hooks/useSheetForm';
+import { formatDurationWithUnits } from '../Entry/entryText';
+import { useFieldRowStyles } from '../Entry/useFieldRowStyles';
+import { ChoiceChips } from '../UI/ChoiceChips';
+import { DateTimeField } from '../UI/DateTimeField';
+import { IsoDateField } from '../UI/IsoDateField';
+import { TextField } from '../UI/TextField';
+
+const TEXT_FIELDS = ['title', 'description', 'projectName', 'clientName'] as const;
+const DURATION_FIELDS = ['durationMinutes', 'estimateMinutes'] as const;
+const PERIOD_FIELDS = ['from', 'to'] as const;
+
+interface ActionFieldsProps {
+  form: FormFields<ActionFormValues>;
+}
+
+function formatInterpretation(durationText = ''): string | undefined {
+  const durationMs = parseDurationMs(durationText);
+  return durationMs === null ? undefined : formatDurationWithUnits(durationMs);
+}
+
+/** Renders the fields that the form's action has. */
+export function ActionFields({ form: { values, errors, changeValues } }: ActionFieldsProps) {
+  const { t } = useTranslation();
+  const styles = useFieldRowStyles();
+  const { start, status, period } = values;
+  const hasField = (name: keyof ActionFormValues) => values[name] !== undefined;
+  const getTextProps = (name: (typeof TEXT_FIELDS | typeof DURATION_FIELDS)[number]) => ({
+    label: t(`voice.fields.${name}`),
+    value: values[name],
+    error: errors[name],
+    onChangeText: (text: string) => changeValues({ [name]: text }),
+  });
+  const handleStartChange = (timestamp: number) => changeValues({ start: timestamp });
+
+  return (
+    <>
+      {TEXT_FIELDS.filter(hasField).map((name) => (
+        <TextField key={name} {...getTextProps(name)} />
+      ))}
+      {start !== undefined && (
+        <View style={styles.row}>
+          <DateTimeField
+            mode="date"
+            label={t('entry.date')}
+            value={start}
+            onChange={handleStartChange}
+            containerStyle={styles.dateField}
+          />
+          <DateTimeField
+            mode="time"
+            label={t('entry.start')}
+            value={start}
+            onChange={handleStartChange}
+            containerStyle={styles.field}
+          />
+        </View>
+      )}
+      {DURATION_FIELDS.filter(hasField).map((name) => (
+        <TextField
+          key={name}
+          {...getTextProps(name)}
+          hint={formatInterpretation(values[name])}
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+        />
+      ))}
+      {status && (
+        <ChoiceChips
+          label={t('catalog.status')}
+          options={projectFieldsSchema.shape.status.options.map((value) => ({
+            value,
+            label: t(`catalog.statuses.${value}`),
+          }))}
+          value={status}
+          onChange={(value) => changeValues({ status: value })}
+        />
+      )}
+      {period &&
+        PERIOD_FIELDS.map((name) => (
+          <IsoDateField
+            key={name}
+            label={t(`voice.fields.${name}`)}
+            value={period[name]}
+            onChange={(isoDate) => changeValues({ period: { ...period, [name]: isoDate } })}
+          />
+        ))}
+    </>
+  );
+}
