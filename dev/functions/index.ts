@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createSmtpMailer } from '../../functions/src/mail/mailer';
+import { createTranscriber } from '../../functions/src/voice/transcriber';
 import { selectAiProvider } from '../ai/selectAiProvider';
 import { getLocalCalendarSettings } from '../calendars/calendarServerSettings';
 import { fakeReceiptVerifier } from '../fakeReceipts';
@@ -14,4 +15,5 @@ module.exports = createFunctions({
   receiptVerifier: fakeReceiptVerifier,
   calendarSettings: getLocalCalendarSettings(),
   getAiProvider: () => selectAiProvider(process.env),
+  transcriber: createTranscriber(process.env),
 });

@@ -11,6 +11,10 @@ import { createRewriteDescription } from './rewrite/rewriteDescription';
 import { updateClient, updateProject, updateRate, updateTodo } from './sync/updateSharedDocument';
 import { createTeamFunctions } from './teams/createTeamFunctions';
 import { createWorkspace } from './workspaces/createWorkspace';
+import { createTodosFromText } from './todos/todosFromText';
+import { createParseVoice } from './voice/parseVoice';
+import type { Transcriber } from './voice/transcriber';
+import { createTranscriptionFunctions } from './voice/transcriptionFunctions';
 import { ensureWorkspace } from './workspaces/ensureWorkspace';
 import { listWorkspaces } from './workspaces/listWorkspaces';
 
@@ -21,6 +25,8 @@ export interface FunctionDependencies {
   calendarSettings: CalendarSettings;
   /** Called for each request, so that missing model settings fail only the AI functions. */
   getAiProvider: () => AiProvider;
+  /** Null makes the app offer its text box in place of the microphone. */
+  transcriber: Transcriber | null;
 }
 
 /** Returns the Cloud Functions by their deployed names. */
@@ -37,6 +43,9 @@ export function createFunctions(dependencies: FunctionDependencies) {
     verifyMagicCode,
     deleteAccount,
     rewriteDescription: createRewriteDescription(dependencies.getAiProvider),
+    parseVoice: createParseVoice(dependencies.getAiProvider),
+    todosFromText: createTodosFromText(dependencies.getAiProvider),
+    ...createTranscriptionFunctions(dependencies.transcriber),
     ...createTeamFunctions(dependencies.mailer),
     ...createBillingFunctions(dependencies.receiptVerifier),
     ...createCalendarFunctions(dependencies.calendarSettings),

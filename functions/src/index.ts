@@ -5,6 +5,7 @@ import { refusingReceiptVerifier } from './billing/receiptVerifier';
 import { LIVE_PROVIDER_ADDRESSES } from './calendars/calendarSettings';
 import { createFunctions } from './createFunctions';
 import { createSmtpMailer } from './mail/mailer';
+import { createTranscriber } from './voice/transcriber';
 
 initializeApp();
 
@@ -19,4 +20,5 @@ module.exports = createFunctions({
     },
   },
   getAiProvider: () => createModelProvider(process.env),
+  transcriber: createTranscriber(process.env),
 });
