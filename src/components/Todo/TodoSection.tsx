@@ -10,6 +10,7 @@ import { SPACING } from '../../theme/tokens';
 import { Icon } from '../UI/Icon';
 import { ListRow } from '../UI/ListRow';
 import { SectionHeading } from '../UI/SectionHeading';
+import { PasteTodosButton } from '../Voice/PasteTodosButton';
 import { NewTodoField } from './NewTodoField';
 import { TodoRow } from './TodoRow';
 
@@ -35,7 +36,10 @@ export function TodoSection({ project, entries }: TodoSectionProps) {
   return (
     <View style={styles.section}>
       <View>
-        <SectionHeading title={t('todo.sectionTitle')} />
+        <SectionHeading
+          title={t('todo.sectionTitle')}
+          trailing={<PasteTodosButton projectId={project.id} />}
+        />
         {openItems.map(renderItem)}
         {doneItems.length > 0 && (
           <ListRow
