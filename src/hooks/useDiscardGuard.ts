@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from './useChoice';
 import { useRootNavigation } from './useRootNavigation';
+import { useUnloadWarning } from './useUnloadWarning';
 
 /**
  * Asks before the screen closes while `isDirty`. Returns `allowClose`: call it after saving, just
@@ -14,6 +15,7 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   const navigation = useRootNavigation();
   const confirm = useConfirm();
   const isCloseAllowedRef = useRef(false);
+  useUnloadWarning(isDirty);
 
   usePreventRemove(isDirty, async ({ data }) => {
     const shouldClose =

@@ -49,6 +49,11 @@ export function usePromptReply<Name extends keyof PromptResults>(route: {
   const resultRef = useRef<PromptResults[Name] | undefined>(undefined);
   const promptId = route.params?.promptId;
 
+  // The browser's Forward button can restore a prompt whose caller already has its answer.
+  useEffect(() => {
+    if (promptId !== undefined && !resolvers.has(promptId)) closeRoute();
+  }, [promptId, closeRoute]);
+
   // Resolving on unmount also covers Android's back button and the browser's.
   useEffect(
     () => () => {

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../components/UI/Icon';
+import { TabIcon } from '../components/App/TabIcon';
 import { TAB_BAR_HEIGHT } from '../theme/tokens';
+import { useIsWideLayout } from '../theme/useIsWideLayout';
 import { useTheme } from '../theme/useTheme';
 import type { MainTabRoutes } from '../types/mainTabRoutes';
 import { AgendaScreen } from './screens/AgendaScreen';
@@ -12,22 +14,18 @@ import { ReportsScreen } from './screens/ReportsScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 import { TimelineScreen } from './screens/TimelineScreen';
 
-const TAB_ICONS = {
-  Timeline: 'time',
-  Agenda: 'list',
-  Projects: 'folder',
-  Reports: 'stats-chart',
-  Settings: 'settings',
-} as const;
-
 const Tabs = createBottomTabNavigator<MainTabRoutes>();
 
 export function MainTabs() {
   const { t } = useTranslation();
   const { palette } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   return (
     <Tabs.Navigator
+      // A browser's Back retraces every tab; Android's returns to the first one and then leaves.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      tabBar={isWide ? () => null : undefined}
       screenOptions={({ route }) => ({
         headerShown: false,
         // A hidden tab would otherwise recompute its totals after every edit.
@@ -39,12 +37,7 @@ export function MainTabs() {
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        tabBarIcon: ({ focused }) =>
-          focused ? (
-            <Icon name={TAB_ICONS[route.name]} />
-          ) : (
-            <Icon name={`${TAB_ICONS[route.name]}-outline`} color="textTertiary" />
-          ),
+        tabBarIcon: ({ focused }) => <TabIcon tabName={route.name} isSelected={focused} />,
       })}
     >
       <Tabs.Screen name="Timeline" component={TimelineScreen} />

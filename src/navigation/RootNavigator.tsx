@@ -1,6 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 
+import { translator } from '../locales/translator';
 import { BackgroundTasks } from './BackgroundTasks';
+import { SIGNED_IN_LINKING } from './linking/linkingOptions';
+import { usePageTitle } from './linking/usePageTitle';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';
 import { RootStack, SCREEN_OPTIONS, SHEET_OPTIONS } from './rootStack';
@@ -19,14 +22,25 @@ import { timerScreens } from './routes/timerScreens';
 import { voiceScreens } from './routes/voiceScreens';
 import { RouteToasts } from './RouteToasts';
 import { ChoiceSheet } from './screens/ChoiceSheet';
+import { NotFoundScreen } from './screens/NotFoundScreen';
 import { OptionPickerSheet } from './screens/OptionPickerSheet';
 import { useNavigationTheme } from './useNavigationTheme';
+import { WorkspaceLayout } from './WorkspaceLayout';
 
 export function RootNavigator() {
   const theme = useNavigationTheme();
+  const pageTitle = usePageTitle();
   return (
-    <NavigationContainer ref={navigationRef} theme={theme}>
-      <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={SIGNED_IN_LINKING}
+      documentTitle={pageTitle}
+    >
+      <RootStack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        layout={({ children }) => <WorkspaceLayout>{children}</WorkspaceLayout>}
+      >
         <RootStack.Screen name="Main" options={{ headerShown: false }} component={MainScreen} />
         {accountScreens}
         {calendarScreens}
@@ -46,6 +60,11 @@ export function RootNavigator() {
           name="OptionPicker"
           component={OptionPickerSheet}
           options={SHEET_OPTIONS}
+        />
+        <RootStack.Screen
+          name="NotFound"
+          component={NotFoundScreen}
+          options={{ title: translator.t('notFound.title') }}
         />
       </RootStack.Navigator>
       <RouteToasts />

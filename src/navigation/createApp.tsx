@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 
+import { BrowserScope } from '../components/Browser/BrowserScope';
 import { ServicesContext } from '../hooks/useServices';
 import { SessionStoreContext } from '../hooks/useSession';
 import { translator } from '../locales/translator';
@@ -32,7 +33,9 @@ export function createApp(baseServices: Services): {
           <KeyboardProvider>
             <ServicesContext value={services}>
               <SessionStoreContext value={sessionStore}>
-                <SessionSwitch />
+                <BrowserScope>
+                  <SessionSwitch />
+                </BrowserScope>
               </SessionStoreContext>
             </ServicesContext>
           </KeyboardProvider>

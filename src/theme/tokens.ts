@@ -6,6 +6,7 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAIN_ACTION_SIZE = 56;
 export const TAB_BAR_HEIGHT = 56;
 export const MAX_SHEET_WIDTH = 560;
+export const SIDEBAR_WIDTH = 232;
 
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;

@@ -17,7 +17,10 @@ import type { VoiceResults, VoiceRoutes } from './voiceRoutes';
 import type { ChoiceResults, ChoiceRoutes } from './choiceRoutes';
 import type { MainTabRoutes } from './mainTabRoutes';
 
-export type RootRoutes = { Main: NavigatorScreenParams<MainTabRoutes> | undefined } & ChoiceRoutes &
+export type RootRoutes = {
+  Main: NavigatorScreenParams<MainTabRoutes> | undefined;
+  NotFound: undefined;
+} & ChoiceRoutes &
   AccountRoutes &
   CalendarRoutes &
   CsvRoutes &

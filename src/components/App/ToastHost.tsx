@@ -6,7 +6,14 @@ import { useStore } from 'zustand';
 
 import { useToastStore } from '../../hooks/useToast';
 import type { VisibleToast } from '../../store/createToastStore';
-import { MAIN_ACTION_SIZE, MAX_SHEET_WIDTH, SPACING, TAB_BAR_HEIGHT } from '../../theme/tokens';
+import {
+  MAIN_ACTION_SIZE,
+  MAX_SHEET_WIDTH,
+  SIDEBAR_WIDTH,
+  SPACING,
+  TAB_BAR_HEIGHT,
+} from '../../theme/tokens';
+import { useIsWideLayout } from '../../theme/useIsWideLayout';
 import { Toast } from '../UI/Toast';
 
 const TOAST_DURATION_MS = 7000;
@@ -21,12 +28,19 @@ interface ToastHostProps {
 export function ToastHost({ backdrop }: ToastHostProps) {
   const { toasts, dismissToast } = useStore(useToastStore());
   const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   if (toasts.length === 0) return null;
 
+  const left = (isWide ? SIDEBAR_WIDTH : 0) + SPACING.lg;
+  const tabBarHeight = isWide ? 0 : TAB_BAR_HEIGHT;
   // Clear of the floating buttons on a tab, and of the pinned actions of a sheet.
   const position = {
-    tabs: { bottom: bottom + TAB_BAR_HEIGHT + SPACING.xl, right: MAIN_ACTION_SIZE + SPACING.xxxl },
-    screen: { bottom: bottom + SPACING.xl },
+    tabs: {
+      left,
+      bottom: bottom + tabBarHeight + SPACING.xl,
+      right: MAIN_ACTION_SIZE + SPACING.xxxl,
+    },
+    screen: { left, bottom: bottom + SPACING.xl },
     sheet: { top: top + SPACING.sm },
   }[backdrop];
 

@@ -1,6 +1,5 @@
 import { Image, View } from 'react-native';
 
-import { RADII } from '../../theme/tokens';
 import { defineStyles, useTheme } from '../../theme/useTheme';
 
 /** The mark contrasts with the tile, which has the scheme's primary colour. */
@@ -9,12 +8,16 @@ const MARK_IMAGES = {
   dark: require('../../../assets/mark-black.png'),
 };
 
+interface BrandMarkProps {
+  size?: number;
+}
+
 /** The app's icon. It is decorative, so the screen must name the app in text. */
-export function BrandMark() {
+export function BrandMark({ size = 64 }: BrandMarkProps) {
   const styles = useStyles();
   const { scheme } = useTheme();
   return (
-    <View aria-hidden style={styles.tile}>
+    <View aria-hidden style={[styles.tile, { width: size, height: size, borderRadius: size / 4 }]}>
       <Image source={MARK_IMAGES[scheme]} style={styles.mark} />
     </View>
   );
@@ -22,12 +25,9 @@ export function BrandMark() {
 
 const useStyles = defineStyles((palette) => ({
   tile: {
-    width: 64,
-    height: 64,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.lg,
     backgroundColor: palette.primary,
   },
-  mark: { width: 44, height: 44 },
+  mark: { width: '69%', height: '69%' },
 }));

@@ -38,8 +38,11 @@ export function Button({
   const styles = useStyles();
   const { palette } = useTheme();
   const labelColor = LABEL_COLORS[variant];
+  // react-native-web renders `data-variant`, by which Enter finds the primary button of a sheet.
+  const browserProps = { dataSet: { variant } };
   return (
     <Touchable
+      {...browserProps}
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -18,8 +19,9 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
   const { t } = useTranslation();
   const styles = useStyles();
   const { palette } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, isFocused && styles.focused]}>
       <Icon name="search-outline" size={18} color="textSecondary" />
       <TextInput
         role="searchbox"
@@ -29,6 +31,8 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         value={value}
         onChangeText={onChangeText}
         autoFocus={autoFocus}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}
@@ -56,6 +60,7 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: RADII.pill,
     backgroundColor: palette.surfaceMuted,
   },
+  focused: { borderColor: palette.primary },
   input: {
     flex: 1,
     minWidth: 0,

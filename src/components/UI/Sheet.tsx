@@ -5,7 +5,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_SHEET_WIDTH, RADII, SPACING } from '../../theme/tokens';
+import { useIsWideLayout } from '../../theme/useIsWideLayout';
 import { defineStyles } from '../../theme/useTheme';
+import { DialogScope } from './DialogScope';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
@@ -21,7 +23,7 @@ interface SheetProps {
   isFullHeight?: boolean;
 }
 
-/** The body of a route that is registered with `SHEET_OPTIONS`. */
+/** The body of a route that is registered with `SHEET_OPTIONS`. A wide window centres it. */
 export function Sheet({
   title,
   onClose,
@@ -33,52 +35,56 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={styles.container}
-    >
-      <Pressable
-        aria-hidden
-        focusable={false}
-        onPress={() => onClose()}
-        style={StyleSheet.absoluteFill}
-      />
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={[
-          styles.sheet,
-          isFullHeight && styles.fullHeight,
-          { marginTop: top + SPACING.xxxl, paddingBottom: bottom },
-        ]}
+    <DialogScope onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[styles.container, isWide && styles.dialogContainer]}
       >
-        <View style={styles.header}>
-          <Typography
-            role="heading"
-            variant="title"
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}
-          >
-            {title}
-          </Typography>
-          {headerActions}
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            isFullHeight && styles.fullHeight,
+            { marginTop: top + SPACING.xxxl, paddingBottom: isWide ? SPACING.sm : bottom },
+            isWide && styles.dialog,
+          ]}
+        >
+          <View style={styles.header}>
+            <Typography
+              role="heading"
+              variant="title"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
+              {title}
+            </Typography>
+            {headerActions}
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          {isFullHeight ? (
+            <View style={[styles.content, styles.fullHeight]}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
-        {isFullHeight ? (
-          <View style={[styles.content, styles.fullHeight]}>{children}</View>
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </DialogScope>
   );
 }
 
@@ -97,6 +103,8 @@ const useStyles = defineStyles((palette) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: palette.surface,
   },
+  dialogContainer: { justifyContent: 'center' },
+  dialog: { marginBottom: SPACING.xxxl, borderRadius: RADII.sheet },
   fullHeight: { flex: 1 },
   header: {
     flexDirection: 'row',
