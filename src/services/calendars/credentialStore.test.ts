@@ -1,0 +1,57 @@
+import { FakeKeychain } from '../../../test/support/fakeCalendarAccess';
+import { createCredentialStore } from './credentialStore';
+
+const LONG_TOKEN = '0123456789'.repeat(500);
+
+function createFixture() {
+  const keychain = new FakeKeychain();
+  const store = createCredentialStore(keychain);
+  return { keychain, store, credential: store.getCredential('user1', 'connection1') };
+}
+
+test('a token longer than the keychain limit is read back whole', async () => {
+  const { credential } = createFixture();
+
+  await credential.write(LONG_TOKEN);
+
+  expect(await credential.read()).toBe(LONG_TOKEN);
+});
+
+test('an interrupted write leaves the previous token readable', async () => {
+  const { keychain, credential } = createFixture();
+  await credential.write('previous');
+  keychain.shouldFailWrite = (key) => key.endsWith('.1');
+
+  await expect(credential.write(LONG_TOKEN)).rejects.toThrow();
+
+  expect(await credential.read()).toBe('previous');
+});
+
+test('removeUserCredentials empties the keychain of the tokens of every connection', async () => {
+  const { keychain, store, credential } = createFixture();
+  await credential.write(LONG_TOKEN);
+  await store.getCredential('user1', 'connection2').write('token');
+
+  await store.removeUserCredentials('user1');
+
+  expect(keychain.values.size).toBe(0);
+});
+
+test("removeUserCredentials keeps another user's token", async () => {
+  const { store, credential } = createFixture();
+  await credential.write('token');
+
+  await store.removeUserCredentials('user2');
+
+  expect(await credential.read()).toBe('token');
+});
+
+test('replace stores nothing after the credential was removed', async () => {
+  const { store, credential } = createFixture();
+  await credential.write('old');
+  await store.removeUserCredentials('user1');
+
+  await credential.replace('old', 'new');
+
+  expect(await credential.read()).toBeNull();
+});
