@@ -14,3 +14,8 @@ export function connectEmulators(clients: FirebaseClients, host: string): void {
   connectFirestoreEmulator(clients.firestore, host, emulators.firestore.port);
   connectFunctionsEmulator(clients.functions, host, emulators.functions.port);
 }
+
+export function getEmulatorDashboardUrl(host: string): string {
+  const { projectId } = EMULATOR_OPTIONS;
+  return `http://${host}:${emulators.functions.port}/${projectId}/us-central1/getDashboard`;
+}

@@ -7,7 +7,7 @@ import { initializeFirebase } from '../src/services/firebase/initializeFirebase'
 import { deviceStorage } from '../src/services/storage/deviceStorage';
 import { createDevCalendarAccess } from './calendars/devCalendarAccess';
 import { getEmulatorHost } from './emulatorHost';
-import { EMULATOR_OPTIONS, connectEmulators } from './emulators';
+import { EMULATOR_OPTIONS, connectEmulators, getEmulatorDashboardUrl } from './emulators';
 import { createFakeBilling } from './fakeBilling';
 
 const firebaseClients = initializeFirebase(EMULATOR_OPTIONS);
@@ -20,6 +20,7 @@ Object.assign(globalThis, { fakeBilling });
 const { App } = createApp({
   ...createDeviceServices(),
   ...createFirebaseServices(firebaseClients),
+  dashboardUrl: getEmulatorDashboardUrl(getEmulatorHost()),
   billing: fakeBilling,
   calendars: createDevCalendarAccess(),
 });

@@ -6,6 +6,8 @@ import { createBillingFunctions } from './billing/createBillingFunctions';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { CalendarSettings } from './calendars/calendarSettings';
 import { createCalendarFunctions } from './calendars/createCalendarFunctions';
+import { revokeDashboard, saveDashboard } from './dashboards/dashboardCallables';
+import { getDashboard } from './dashboards/getDashboard';
 import type { Mailer } from './mail/mailer';
 import { createRewriteDescription } from './rewrite/rewriteDescription';
 import { updateClient, updateProject, updateRate, updateTodo } from './sync/updateSharedDocument';
@@ -42,6 +44,9 @@ export function createFunctions(dependencies: FunctionDependencies) {
     issueMagicCode: createIssueMagicCode(dependencies.mailer),
     verifyMagicCode,
     deleteAccount,
+    saveDashboard,
+    revokeDashboard,
+    getDashboard,
     rewriteDescription: createRewriteDescription(dependencies.getAiProvider),
     parseVoice: createParseVoice(dependencies.getAiProvider),
     todosFromText: createTodosFromText(dependencies.getAiProvider),

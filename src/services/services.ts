@@ -17,6 +17,8 @@ export interface Services {
   auth: Authentication;
   callFunction: CallFunction;
   database: RemoteDatabase;
+  /** The address of the `getDashboard` function, without a query. */
+  dashboardUrl: string;
   billing: Billing;
   calendars: CalendarAccess;
 }

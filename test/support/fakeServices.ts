@@ -37,6 +37,7 @@ export function createFakeServices(user: SessionUser | null = TEST_USER) {
     auth: createFakeAuthentication(user),
     callFunction: functions.callFunction,
     database: createFakeDatabase(),
+    dashboardUrl: 'https://functions.example.com/getDashboard',
     billing: createFakeBilling(),
     calendars: createFakeCalendarAccess(),
   } satisfies Services;

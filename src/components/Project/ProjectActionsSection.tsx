@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Project } from '../../domain/documents/project';
+import { ShareDashboardRow } from '../Dashboard/ShareDashboardRow';
 import { ListRow } from '../UI/ListRow';
 import { SectionHeading } from '../UI/SectionHeading';
 import { useProjectActions } from './useProjectActions';
@@ -18,6 +19,7 @@ export function ProjectActionsSection({ project }: ProjectActionsSectionProps) {
   return (
     <View>
       <SectionHeading title={t('catalog.manage')} />
+      <ShareDashboardRow projectId={project.id} />
       <ListRow
         icon="briefcase-outline"
         title={t('projectActions.moveToClient')}

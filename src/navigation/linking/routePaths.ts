@@ -27,6 +27,7 @@ export const STACK_PATHS: Record<StackRouteName, ScreenPath | null> = {
   Analytics: 'reports/analytics',
   Calendars: 'settings/calendars',
   CsvImport: 'settings/import',
+  Dashboards: 'settings/dashboards',
   // On a phone the scheme also receives OAuth redirects, which must not navigate.
   NotFound: Platform.OS === 'web' ? '*' : null,
 
@@ -34,6 +35,9 @@ export const STACK_PATHS: Record<StackRouteName, ScreenPath | null> = {
   BreakRule: null,
   CalendarSelection: null,
   CurrencyPicker: null,
+  DashboardEditor: null,
+  DashboardLink: null,
+  DashboardPreview: null,
   DeleteAccount: null,
   EntryEditor: null,
   ExternalEvent: null,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountSection } from '../../components/Account/AccountSection';
 import { CalendarsSection } from '../../components/Calendars/CalendarsSection';
 import { DataSection } from '../../components/Csv/DataSection';
+import { DashboardsSection } from '../../components/Dashboard/DashboardsSection';
 import { PlanSection } from '../../components/Plan/PlanSection';
 import { MoneySection } from '../../components/Project/MoneySection';
 import { BreakRuleSection } from '../../components/Report/BreakRuleSection';
@@ -26,6 +27,7 @@ export function SettingsScreen() {
         <MoneySection />
         <BreakRuleSection />
         <CalendarsSection />
+        <DashboardsSection />
         <AiConsentSection />
         <SyncSection />
         <DataSection />
