@@ -120,6 +120,11 @@ export class SyncEngine {
     retainCheckpoints(this.syncStore, listSyncQueries(member));
     const forbiddenKeys = listForbiddenKeys(member, tables);
     if (forbiddenKeys.length > 0) void removeDocuments(forbiddenKeys);
+    if (getAccessLevel(member) !== 'admin') {
+      this.syncStore.setState(({ revertedRecords }) => ({
+        revertedRecords: revertedRecords.filter(({ collection }) => collection !== 'rates'),
+      }));
+    }
     this.mirrorRetryTimer.reset();
     this.restartMirror();
   }

@@ -174,6 +174,17 @@ describe('a change of role', () => {
     expect(device.tables.timeEntries.list()).toMatchObject([{ id: 'user1_own' }]);
   });
 
+  test('erases a refused rate edit on demotion', async () => {
+    const { cloud, device, setMember } = await createTeamDevice('admin');
+    cloud.server.shouldRefuseWrite = () => true;
+    device.applyChanges({ type: 'delete', collection: 'rates', id: 'user1_user2' });
+    await settleSync();
+
+    await setMember({ role: 'member' });
+
+    expect(device.getSyncState().revertedRecords).toEqual([]);
+  });
+
   test('ignores the reply to a rate edit that arrives after a demotion', async () => {
     const { device, setMember } = await createTeamDevice('admin');
     device.services.database.delayReplies(MS_PER_SECOND);
