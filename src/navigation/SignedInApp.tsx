@@ -5,6 +5,7 @@ import { ThemeScope } from '../components/App/ThemeScope';
 import { CalendarScope } from '../components/Calendars/CalendarScope';
 import { SyncNotices } from '../components/Sync/SyncNotices';
 import { SyncScope } from '../components/Sync/SyncScope';
+import { TeamNotices } from '../components/Team/TeamNotices';
 import { InteractionTracker } from '../components/Timer/InteractionTracker';
 import { useAppStore } from '../hooks/useAppStore';
 import { usePreference } from '../hooks/usePreference';
@@ -34,9 +35,11 @@ export function SignedInApp() {
           <InteractionTracker>
             <StorageNotices>
               <SyncNotices onOpenEntry={openEntry} onOpenSettings={openSettings}>
-                <CalendarScope>
-                  <RootNavigator />
-                </CalendarScope>
+                <TeamNotices onOpenInvitations={openInvitations}>
+                  <CalendarScope>
+                    <RootNavigator />
+                  </CalendarScope>
+                </TeamNotices>
               </SyncNotices>
             </StorageNotices>
           </InteractionTracker>
@@ -52,4 +55,8 @@ function openEntry(entryId: string): void {
 
 function openSettings(): void {
   navigationRef.navigate('Main', { screen: 'Settings' }, { pop: true });
+}
+
+function openInvitations(): void {
+  navigationRef.navigate('Workspaces');
 }

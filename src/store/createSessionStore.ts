@@ -1,9 +1,9 @@
-import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DELETE_ACCOUNT, type AccountDeletion } from '../domain/callables/accounts';
 import type { CallResult } from '../domain/callables/callable';
-import { ENSURE_WORKSPACE, type Membership } from '../domain/callables/ensureWorkspace';
+import { LIST_WORKSPACES } from '../domain/callables/workspaces';
+import type { LocalMembership } from '../domain/teams/workspaceDirectory';
 import { MS_PER_MINUTE } from '../domain/time/units';
 import type { SessionUser } from '../services/authentication';
 import { createSerialQueue } from '../services/serialQueue';
@@ -12,7 +12,8 @@ import type { ErasableStorage } from '../services/storage/erasableStorage';
 import { getUserKeyPrefix } from '../services/storage/keyValueStorage';
 import { createSessionCache } from '../services/storage/sessionCache';
 import type { AppStore } from './appState';
-import { createAppStore } from './createAppStore';
+import { createWorkspaceOpener, type WorkspaceDefaults } from './createWorkspaceOpener';
+import { applyListing, openMembership, saveDirectoryItem } from './workspaceDirectory';
 
 /** Deleting years of entries takes longer than an ordinary request. */
 const DELETION_TIMEOUT_MS = MS_PER_MINUTE;
@@ -21,7 +22,7 @@ export type Session =
   | { status: 'launching' }
   | { status: 'signedOut'; isAccountDeleted?: boolean }
   | { status: 'opening' | 'failed'; user: SessionUser }
-  | { status: 'ready'; user: SessionUser; appStore: AppStore };
+  | { status: 'ready'; user: SessionUser; appStore: AppStore; isAfterSwitch?: boolean };
 
 export interface SessionState {
   session: Session;
@@ -29,7 +30,10 @@ export interface SessionState {
   start(): () => void;
   retryOpening(): Promise<void>;
   /** Resolves to false, and changes nothing, while edits cannot be saved on the device. */
-  switchWorkspace(membership: Membership): Promise<boolean>;
+  switchWorkspace(membership: LocalMembership): Promise<boolean>;
+  switchToPersonalWorkspace(): Promise<boolean>;
+  /** Fetches the user's workspaces and invitations. After a failure the stored ones remain. */
+  refreshDirectory(): Promise<void>;
   /** Resolves to false, and changes nothing, while edits cannot be saved on the device. */
   signOut(): Promise<boolean>;
   /** Erases the user's data from this device and signs out, once the server has deleted the account. */
@@ -40,35 +44,16 @@ export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(
   services: Services & { storage: ErasableStorage },
-  getWorkspaceDefaults: () => z.input<typeof ENSURE_WORKSPACE.request>,
+  getWorkspaceDefaults: () => WorkspaceDefaults,
 ): SessionStore {
   const cache = createSessionCache(services.storage);
   const enqueue = createSerialQueue();
-
-  async function fetchPersonalMembership(): Promise<Membership> {
-    const result = await services.callFunction(ENSURE_WORKSPACE, getWorkspaceDefaults());
-    if (result.status === 'failed')
-      throw new Error(`ensureWorkspace failed with reason ${result.reason}`);
-    return result.data;
-  }
-
-  /** Opens the last used workspace, or the personal one when the device no longer stores that. */
-  async function openLastWorkspace(user: SessionUser): Promise<AppStore> {
-    const openPersonalWorkspace = () =>
-      createAppStore(services, {
-        user,
-        workspaceId: user.id,
-        fetchMembership: fetchPersonalMembership,
-      });
-    const workspaceId = (await cache.readWorkspaceId(user.id)) ?? user.id;
-    if (workspaceId === user.id) return openPersonalWorkspace();
-
-    const fetchMembership = () =>
-      Promise.reject(new Error(`Workspace ${workspaceId} is not stored`));
-    return createAppStore(services, { user, workspaceId, fetchMembership }).catch(
-      openPersonalWorkspace,
-    );
-  }
+  // A queue of its own, so that a slow reply delays neither a switch nor a sign-out.
+  const enqueueRefresh = createSerialQueue();
+  const { openPersonalWorkspace, openLastWorkspace } = createWorkspaceOpener(
+    services,
+    getWorkspaceDefaults,
+  );
 
   /** Never rejects, because a keychain failure must not keep the user signed in. */
   async function removeCalendarCredentials(user: SessionUser): Promise<void> {
@@ -88,6 +73,23 @@ export function createSessionStore(
     async function flushStorage(): Promise<boolean> {
       const { session } = get();
       return session.status === 'ready' ? session.appStore.getState().flushStorage() : true;
+    }
+
+    async function replaceWorkspace(
+      workspaceId: string,
+      openWorkspace: (user: SessionUser) => Promise<AppStore>,
+    ): Promise<boolean> {
+      const { session } = get();
+      if (session.status !== 'ready' || !(await flushStorage())) return false;
+      if (workspaceId === session.appStore.getState().workspace.id) return true;
+
+      const { user } = session;
+      await saveDirectoryItem(session.appStore);
+      const appStore = await openWorkspace(user).catch(() => null);
+      if (!appStore) return false;
+      await cache.writeWorkspaceId(user.id, workspaceId);
+      set({ session: { status: 'ready', user, appStore, isAfterSwitch: true } });
+      return true;
     }
 
     async function handleUserChange(user: SessionUser | null): Promise<void> {
@@ -127,21 +129,27 @@ export function createSessionStore(
           if (session.status === 'failed') await openSession(session.user);
         }),
       switchWorkspace: (membership) =>
+        enqueue(() =>
+          replaceWorkspace(membership.workspace.id, (user) =>
+            openMembership(services, user, membership),
+          ),
+        ),
+      switchToPersonalWorkspace: () =>
         enqueue(async () => {
           const { session } = get();
-          if (session.status !== 'ready' || !(await flushStorage())) return false;
-          const { user } = session;
-          const workspaceId = membership.workspace.id;
-          if (workspaceId === session.appStore.getState().workspace.id) return true;
-
-          const appStore = await createAppStore(services, {
-            user,
-            workspaceId,
-            fetchMembership: async () => membership,
+          return 'user' in session && replaceWorkspace(session.user.id, openPersonalWorkspace);
+        }),
+      refreshDirectory: () =>
+        enqueueRefresh(async () => {
+          const { session } = get();
+          if (session.status !== 'ready' || !services.connectivity.isOnline()) return;
+          const result = await services.callFunction(LIST_WORKSPACES, {});
+          if (result.status === 'failed') return;
+          await enqueue(async () => {
+            // A listing from before a switch may lack the workspace that is open now.
+            if (get().session === session)
+              await applyListing(services, session.appStore, result.data);
           });
-          await cache.writeWorkspaceId(user.id, workspaceId);
-          set({ session: { status: 'ready', user, appStore } });
-          return true;
         }),
       async signOut() {
         if (!(await flushStorage())) return false;

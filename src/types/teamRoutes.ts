@@ -1,3 +1,16 @@
-export type TeamRoutes = Record<never, never>;
+import type { Membership } from '../domain/callables/ensureWorkspace';
+import type { PromptParams } from './prompt';
 
-export type TeamResults = Record<never, never>;
+export type TeamRoutes = {
+  Workspaces: undefined;
+  NewWorkspace: PromptParams;
+  RenameWorkspace: undefined;
+  Team: undefined;
+  TeamMember: { userId: string };
+  InviteMember: undefined;
+  ProjectMembers: { projectId: string };
+};
+
+export type TeamResults = {
+  NewWorkspace: Membership;
+};

@@ -3,6 +3,7 @@ import {
   INVITE_MEMBER,
   LIST_INVITATIONS,
 } from '../../../src/domain/callables/teams';
+import { INVITATION_LIMITS } from '../../../src/domain/teams/invitations';
 import { MS_PER_DAY } from '../../../src/domain/time/units';
 import type { Mailer } from '../mail/mailer';
 import { createWorkspaceCallable } from '../platform/callables';
@@ -21,10 +22,14 @@ import { buildInvitationMessage } from './invitationMessage';
 /** Counted for each sender, so that nobody can use up another sender's quota for an address. */
 const RECIPIENT_LIMIT = {
   status: 'recipientLimit',
-  requestCount: 3,
+  requestCount: INVITATION_LIMITS.recipientDailyCount,
   windowMs: MS_PER_DAY,
 } as const;
-const SENDER_LIMIT = { status: 'senderLimit', requestCount: 50, windowMs: MS_PER_DAY } as const;
+const SENDER_LIMIT = {
+  status: 'senderLimit',
+  requestCount: INVITATION_LIMITS.senderDailyCount,
+  windowMs: MS_PER_DAY,
+} as const;
 
 async function consumeInvitationQuota(senderId: string, email: string) {
   return (

@@ -4,6 +4,9 @@ import { emailSchema, idSchema, timestampSchema } from '../documents/fields';
 
 export const INVITATION_LIFETIME_DAYS = 14;
 
+/** How many invitations one user can send in 24 hours: to one address, and in all. */
+export const INVITATION_LIMITS = { recipientDailyCount: 3, senderDailyCount: 50 };
+
 /** A workspace has one owner, who created it. */
 export const ASSIGNABLE_ROLES = ['member', 'admin'] as const;
 export type AssignableRole = (typeof ASSIGNABLE_ROLES)[number];

@@ -8,6 +8,7 @@ import { ProjectStatistics } from '../../components/Project/ProjectStatistics';
 import { RecentEntriesSection } from '../../components/Project/RecentEntriesSection';
 import { useProjectEntries } from '../../components/Project/useProjectEntries';
 import { useVisibleProject } from '../../components/Project/useVisibleProject';
+import { ProjectMembersSection } from '../../components/Team/ProjectMembersSection';
 import { TodoSection } from '../../components/Todo/TodoSection';
 import { EmptyPlaceholder } from '../../components/UI/EmptyPlaceholder';
 import { ScrollBody } from '../../components/UI/ScrollBody';
@@ -29,6 +30,7 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
       <HistoryGate>
         <ProjectStatistics project={project} entries={entries} />
         {isAdmin && <ProjectBillingSection project={project} />}
+        {isAdmin && <ProjectMembersSection project={project} />}
         <TodoSection project={project} entries={entries} />
         <RecentEntriesSection projectId={projectId} entries={entries} />
         {isAdmin && <ProjectActionsSection project={project} />}
