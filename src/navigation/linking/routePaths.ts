@@ -28,6 +28,9 @@ export const STACK_PATHS: Record<StackRouteName, ScreenPath | null> = {
   Calendars: 'settings/calendars',
   CsvImport: 'settings/import',
   Dashboards: 'settings/dashboards',
+  Team: 'settings/team',
+  TeamMember: 'settings/team/:userId',
+  Workspaces: 'settings/workspaces',
   // On a phone the scheme also receives OAuth redirects, which must not navigate.
   NotFound: Platform.OS === 'web' ? '*' : null,
 
@@ -42,9 +45,12 @@ export const STACK_PATHS: Record<StackRouteName, ScreenPath | null> = {
   EntryEditor: null,
   ExternalEvent: null,
   ExternalEventEditor: null,
+  InviteMember: null,
   NewRate: null,
+  ProjectMembers: null,
   RateCorrection: null,
   RateHistory: null,
+  RenameWorkspace: null,
   SplitEntry: null,
   Timer: null,
   TodoEditor: null,

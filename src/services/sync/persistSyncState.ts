@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { getSyncPreference } from '../storage/syncPreference';
 import type { SyncContext } from './syncContext';
 import type { StoredSyncState, SyncState } from './syncState';
 
@@ -15,7 +16,7 @@ function pickStoredState(state: SyncState): StoredSyncState {
  */
 export function persistSyncState({ replica, syncStore }: SyncContext): () => void {
   const { workspace, preferences, setPreference } = replica.getState();
-  const preference = { key: `sync/${workspace.id}`, defaultValue: {} };
+  const preference = getSyncPreference(workspace.id);
   syncStore.setState(preferences[preference.key] ?? preference.defaultValue);
 
   return syncStore.subscribe((state, previousState) => {
