@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import { CARDINALS } from '../../src/domain/rewrite/facts/numberVocabulary';
 import { addDays, getWeekStartDate } from '../../src/domain/time/days';
 

@@ -18,7 +18,7 @@ function listFreeRanges(day: TimeRange, busyRanges: readonly TimeRange[]): TimeR
 
 /**
  * Places `durationMs` on `isoDate` outside `busyRanges`: today as late as possible before `now`, and
- * on another day nearest to 09:00. When no gap is long enough, the result overlaps other time.
+ * on another day as early as possible from 09:00. When no gap is long enough, the result overlaps other time.
  */
 export function findFreeRange(
   isoDate: string,
@@ -27,10 +27,10 @@ export function findFreeRange(
   now: number,
 ): TimeRange {
   const day = getDayRange(isoDate);
-  const preferredStart =
-    isoDate === formatIsoDate(now)
-      ? getDefaultEntryRange(now).end - durationMs
-      : dayjs(`${isoDate}T${WORKDAY_START_TIME}`).valueOf();
+  const isToday = isoDate === formatIsoDate(now);
+  const preferredStart = isToday
+    ? getDefaultEntryRange(now).end - durationMs
+    : dayjs(`${isoDate}T${WORKDAY_START_TIME}`).valueOf();
   const getNearestStart = (bounds: TimeRange) =>
     Math.max(Math.min(preferredStart, bounds.end - durationMs), bounds.start);
 
@@ -38,7 +38,8 @@ export function findFreeRange(
     .filter((range) => range.end - range.start >= durationMs)
     .map(getNearestStart)
     .sort((first, second) => Math.abs(first - preferredStart) - Math.abs(second - preferredStart));
-  const start =
-    starts.find((candidate) => candidate + durationMs <= now) ?? starts[0] ?? getNearestStart(day);
+  const isPreferred = (start: number) =>
+    isToday ? start + durationMs <= now : start >= preferredStart;
+  const start = starts.find(isPreferred) ?? starts[0] ?? getNearestStart(day);
   return { start, end: start + durationMs };
 }
