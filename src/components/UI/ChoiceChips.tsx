@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -47,12 +47,14 @@ export function ChoiceChips<T extends string | number>({
 const useStyles = defineStyles((palette) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: {
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderColor: palette.border,
-    borderRadius: RADII.pill,
+    borderRadius: MIN_TOUCH_SIZE / 2,
   },
   selected: { borderColor: palette.primary, backgroundColor: palette.primary },
 }));
