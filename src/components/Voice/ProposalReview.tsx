@@ -71,7 +71,7 @@ export function ProposalReview({
         onPress={() => onEditTranscript()}
         style={styles.bubble}
       >
-        <Typography color="onPrimary" style={styles.transcript}>
+        <Typography color="onPrimary" numberOfLines={6} style={styles.transcript}>
           {transcript}
         </Typography>
         <Icon name="pencil" size={16} color="onPrimary" />

@@ -82,6 +82,17 @@ function listProjectCandidates(
     }));
 }
 
+/** Returns the name of the project that earlier proposals created for `clientId`, if there is only one. */
+function findCreatedProjectName(
+  clientId: string | null,
+  { projects, tables }: PlanScope,
+): string | null {
+  const [project, ...otherProjects] = projects.filter(
+    ({ id, client_id }) => client_id === clientId && !tables.projects.get(id),
+  );
+  return project && otherProjects.length === 0 ? project.name : null;
+}
+
 /** Resolves `clientName`, and then `projectName` among that client's projects. */
 export function resolveTarget(
   proposal: Proposal,
@@ -100,7 +111,7 @@ export function resolveTarget(
   const canCreate = rules.canCreate && isAdminRole(scope.member.role);
   const { option, questions } = resolveName(proposal, {
     subject: 'project',
-    spokenName: projectName,
+    spokenName: projectName ?? findCreatedProjectName(clientId, scope),
     candidates: listProjectCandidates(clientId, scope),
     // Time reaches a client only through a project, so the client's name serves as a default.
     newName: canCreate ? projectName || effect.names?.client || null : null,

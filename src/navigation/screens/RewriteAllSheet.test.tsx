@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton } from '../../../test/support/renderApp';
+import { advanceTime, navigateTo, pressButton } from '../../../test/support/renderApp';
 import {
   FAILURE,
   PROPOSAL,
@@ -70,4 +70,22 @@ describe('Rewrite all', () => {
 
     expect(handleRequest).toHaveBeenCalledTimes(1);
   });
+});
+
+describe("a client's unbilled entries", () => {
+  test.each([
+    ['', true, 'No work note of yours to rewrite'],
+    ['fix nav', false, 'Rewrite needs a connection'],
+  ])(
+    'with the note %j and isOnline %j, Rewrite all is disabled and says why',
+    async (note, isOnline, reason) => {
+      const { services } = await renderWithNotes([note]);
+      await navigateTo('ClientDetail', { clientId: 'client1' });
+
+      await act(async () => services.connectivity.setOnline(isOnline));
+
+      expect(screen.getByRole('button', { name: 'Rewrite all' })).toBeDisabled();
+      expect(screen.getByText(reason)).toBeOnTheScreen();
+    },
+  );
 });

@@ -16,15 +16,15 @@ import { deleteRecordingFile, readRecordingFile } from './recordingFiles';
 export const MAX_RECORDING_DURATION_MS = MS_PER_MINUTE;
 const SAMPLE_INTERVAL_MS = 80;
 const SILENCE_DECIBELS = -55;
-const BIT_RATE = 48_000;
 
 /** Mono AAC. The LOW_QUALITY preset gives 3GP on Android, which speech servers reject. */
 const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
   numberOfChannels: 1,
-  bitRate: BIT_RATE,
+  bitRate: 48_000,
   isMeteringEnabled: true,
-  web: { mimeType: 'audio/webm', bitsPerSecond: BIT_RATE },
+  // Without the preset's `bitsPerSecond`, of which Chromium gives only a tenth to audio.
+  web: { mimeType: 'audio/webm' },
 };
 
 export type RecordingResult =
