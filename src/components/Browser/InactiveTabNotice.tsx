@@ -42,7 +42,7 @@ export function InactiveTabNotice({ isRequesting, onUseHere }: InactiveTabNotice
         </Typography>
         <Button
           label={t('inactiveTab.useHere')}
-          isLoading={isRequesting}
+          isLoading={isRequesting && !isTimedOut}
           onPress={onUseHere}
           style={styles.button}
         />
