@@ -67,8 +67,8 @@ section > * + * { margin-top: 12px; }
 .half { flex-basis: 300px; }
 .caption, th, footer { color: var(--textSecondary); font-size: 13px; font-weight: 400; }
 .row { display: flex; align-items: center; justify-content: space-between; gap: 8px; min-height: 24px; }
-.figure { color: var(--textSecondary); }
-.figure b { margin-right: 4px; color: var(--text); font-size: 36px; font-weight: 600; line-height: 1.1; letter-spacing: -0.04em; }
+.figure { display: flex; flex-wrap: wrap; align-items: baseline; column-gap: 8px; color: var(--textSecondary); }
+.figure b { color: var(--text); font-size: 36px; font-weight: 600; line-height: 1.1; letter-spacing: -0.04em; }
 .tag { padding: 4px 10px; border-radius: 12px; font-size: 12px; font-weight: 500; line-height: 16px; }
 .normal .tag { background: var(--successTint); color: var(--successText); }
 .warning .tag { background: var(--warningTint); color: var(--warningText); }

@@ -106,7 +106,7 @@ test('the weeks begin on the week start of the workspace', () => {
 
 test('a workspace with an unknown time zone is shown in UTC', () => {
   expect(renderHtml({ workspace: buildWorkspace({ time_zone: 'Nowhere' }) })).toContain(
-    'Dates in UTC time',
+    'Time zone: UTC',
   );
 });
 

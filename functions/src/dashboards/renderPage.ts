@@ -42,7 +42,7 @@ export function renderDashboardPage(
     `${title} · Project dashboard`,
     buildHtml`<div style="--project:${color}">
 <header><h1>${title}</h1>
-<p class="caption">As of ${dayjs(today).format('D MMMM YYYY')} · Dates in ${calendar.timeZone.replaceAll('_', ' ')} time</p></header>
+<p class="caption">As of ${dayjs(today).format('D MMMM YYYY')} · Time zone: ${calendar.timeZone.replaceAll('_', ' ')}</p></header>
 <main>
 ${hours && renderHours(hours)}
 ${progress && renderProgress(progress)}
