@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { Notice } from '../UI/Notice';
 import { NoticeArea } from '../UI/NoticeArea';
 
@@ -18,6 +19,7 @@ export function StorageNotices({ children }: StorageNoticesProps) {
   const unreadableCount = useAppStore((state) => state.unreadablePartitionCount);
   const flushStorage = useAppStore((state) => state.flushStorage);
   const [dismissedCount, setDismissedCount] = useState(0);
+  useUnloadWarning(hasSaveFailure);
 
   useEffect(() => {
     if (!hasSaveFailure) return undefined;
