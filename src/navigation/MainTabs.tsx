@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FocusedStoreScope } from '../components/App/FocusedStoreScope';
 import { TabIcon } from '../components/App/TabIcon';
 import { TAB_BAR_HEIGHT } from '../theme/tokens';
 import { useIsWideLayout } from '../theme/useIsWideLayout';
@@ -15,6 +17,10 @@ import { SettingsScreen } from './screens/SettingsScreen';
 import { TimelineScreen } from './screens/TimelineScreen';
 
 const Tabs = createBottomTabNavigator<MainTabRoutes>();
+
+function renderFocusedScope({ children }: { children: ReactNode }) {
+  return <FocusedStoreScope>{children}</FocusedStoreScope>;
+}
 
 export function MainTabs() {
   const { t } = useTranslation();
@@ -41,9 +47,9 @@ export function MainTabs() {
       })}
     >
       <Tabs.Screen name="Timeline" component={TimelineScreen} />
-      <Tabs.Screen name="Agenda" component={AgendaScreen} />
-      <Tabs.Screen name="Projects" component={ProjectsScreen} />
-      <Tabs.Screen name="Reports" component={ReportsScreen} />
+      <Tabs.Screen name="Agenda" component={AgendaScreen} layout={renderFocusedScope} />
+      <Tabs.Screen name="Projects" component={ProjectsScreen} layout={renderFocusedScope} />
+      <Tabs.Screen name="Reports" component={ReportsScreen} layout={renderFocusedScope} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
