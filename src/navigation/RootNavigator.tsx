@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 
+import { useSession } from '../hooks/useSession';
 import { translator } from '../locales/translator';
 import { BackgroundTasks } from './BackgroundTasks';
 import { SIGNED_IN_LINKING } from './linking/linkingOptions';
@@ -30,10 +31,14 @@ import { WorkspaceLayout } from './WorkspaceLayout';
 export function RootNavigator() {
   const theme = useNavigationTheme();
   const pageTitle = usePageTitle();
+  const { session } = useSession();
+  // After a switch the URL belongs to the previous workspace.
+  const isUrlStale = session.status === 'ready' && session.isAfterSwitch;
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
+      initialState={isUrlStale ? { routes: [{ name: 'Main' }] } : undefined}
       linking={SIGNED_IN_LINKING}
       documentTitle={pageTitle}
     >
