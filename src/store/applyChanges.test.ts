@@ -296,3 +296,24 @@ describe('undo', () => {
     expect(tables.timeEntries.get(ENTRY_ID)).toMatchObject({ description: '', billable: false });
   });
 });
+
+test('the inverse of a stop replaces the entry with a running copy', async () => {
+  const timer = buildEntry({
+    id: 'user1_timer',
+    start: parseTime('09:00'),
+    end: null,
+    description: 'Design',
+  });
+  const { store, tables } = await createTestStore({ timeEntries: [timer] });
+  const { inverse } = store
+    .getState()
+    .applyChanges([
+      { type: 'stop', collection: 'timeEntries', id: timer.id, end: parseTime('10:00') },
+    ]);
+
+  store.getState().applyChanges(inverse);
+
+  expect(tables.timeEntries.list()).toMatchObject([
+    { id: 'user1_timer-r', start: parseTime('09:00'), end: null, description: 'Design' },
+  ]);
+});

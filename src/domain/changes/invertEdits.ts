@@ -1,9 +1,21 @@
+import { timeEntryFieldsSchema, type TimeEntry } from '../documents/timeEntry';
 import type { Change, DocumentEdit } from './change';
 import { getChangedFields, pickEditableFields } from './editableFields';
+
+/** Sync never clears an `end`, so a stopped timer is replaced by a running copy with another id. */
+function restartTimer(timer: TimeEntry): Change[] {
+  const fields = timeEntryFieldsSchema.parse(pickEditableFields('timeEntries', timer));
+  return [
+    { type: 'delete', collection: 'timeEntries', id: timer.id },
+    { type: 'create', collection: 'timeEntries', id: `${timer.id}-r`, fields },
+  ];
+}
 
 function invertEdit({ collection, before, after }: DocumentEdit): Change[] {
   const { id } = after;
   if (!before || before.deleted_at !== null) return [{ type: 'delete', collection, id }];
+  if (collection === 'timeEntries' && before.end === null && after.end !== null)
+    return restartTimer(before);
 
   const fields = getChangedFields(
     pickEditableFields(collection, after),
