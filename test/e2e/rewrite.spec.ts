@@ -16,14 +16,14 @@ test('acceptance 6: accepting a rewrite replaces the description, and Undo resto
   await seedAccount({ plan: 'solo_pro', timeEntries: [entry] });
   await signIn(page);
   await openTab(page, 'Agenda');
-  await page.getByRole('button', { name: NOTE }).tap();
+  await page.getByRole('button', { name: `${NOTE}, ` }).tap();
 
   await page.getByRole('button', { name: 'Rewrite', exact: true }).tap();
   await page.getByRole('button', { name: 'Allow', exact: true }).tap();
   await page.getByRole('button', { name: 'Accept', exact: true }).tap();
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
-  await expect(page.getByRole('button', { name: PROPOSAL })).toBeVisible();
+  await expect(page.getByRole('button', { name: `${PROPOSAL}, ` })).toBeVisible();
 
   await page.getByRole('button', { name: 'Undo', exact: true }).tap();
-  await expect(page.getByRole('button', { name: NOTE })).toBeVisible();
+  await expect(page.getByRole('button', { name: `${NOTE}, ` })).toBeVisible();
 });

@@ -26,7 +26,7 @@ test('acceptance 5: a command proposes 2 actions, which create Acme and a 2 h en
   await page.getByRole('button', { name: 'Confirm 2 actions' }).tap();
 
   await openTab(page, 'Agenda');
-  await expect(page.getByRole('button', { name: /Design/ })).toContainText('2:00');
+  await expect(page.getByRole('button', { name: /^Design, / })).toContainText('2:00');
   await expect.poll(() => listStoredDocuments('clients')).toMatchObject([{ name: 'Acme' }]);
   await expect.poll(() => listStoredDocuments('timeEntries')).toMatchObject([{ source: 'voice' }]);
   await expect
