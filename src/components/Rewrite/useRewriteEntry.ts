@@ -24,10 +24,6 @@ export function useRewriteEntry(): (entry: TimeEntry) => Promise<void> {
 
   return useCallback(
     async ({ id, description, project_id, task_id }) => {
-      if (description.trim() === '') {
-        showToast({ message: t('rewrite.needsText'), isWarning: true });
-        return;
-      }
       const newText = await runWithAccess(() =>
         openPrompt('Rewrite', { text: description, projectId: project_id, taskId: task_id }),
       );

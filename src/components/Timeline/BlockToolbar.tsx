@@ -8,6 +8,7 @@ import { findDefaultSplitTime } from '../../domain/timeline/entryActions';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { SPACING } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
+import { useRewriteDisabledReason } from '../Rewrite/useRewriteDisabledReason';
 import { useRewriteEntry } from '../Rewrite/useRewriteEntry';
 import { WEEK_SELECTOR_HEIGHT } from './gridDimensions';
 import { ToolbarAction } from './ToolbarAction';
@@ -25,6 +26,7 @@ export function BlockToolbar({ entry, date, onSelect }: BlockToolbarProps) {
   const navigation = useRootNavigation();
   const actions = useSelectionActions(date, onSelect);
   const rewriteEntry = useRewriteEntry();
+  const rewriteDisabledReason = useRewriteDisabledReason([entry]);
 
   // Android's back button ends the selection before it leaves the app.
   useFocusEffect(
@@ -75,7 +77,9 @@ export function BlockToolbar({ entry, date, onSelect }: BlockToolbarProps) {
         />
         <ToolbarAction
           icon="sparkles-outline"
-          text={t('timeline.actions.rewrite')}
+          text={rewriteDisabledReason?.shortText ?? t('timeline.actions.rewrite')}
+          label={rewriteDisabledReason?.text}
+          isDisabled={rewriteDisabledReason !== null}
           onPress={() => rewriteEntry(entry)}
         />
         <ToolbarAction

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { listRewritableEntryIds } from '../../domain/rewrite/rewritableEntries';
 import type { TimeRange } from '../../domain/time/ranges';
 import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { AppState } from '../../store/appState';
 import { selectOwnEntries } from '../../store/selectors';
 import { useRewriteAll } from '../Rewrite/useRewriteAll';
@@ -23,6 +24,7 @@ export function RewriteDayButton({ day }: RewriteDayButtonProps) {
   const { t } = useTranslation();
   const store = useAppStoreApi();
   const rewriteAll = useRewriteAll();
+  const isOnline = useIsOnline();
   const hasDescriptions = useAppStore(
     (state) => listRewritableEntryIds(selectDayEntries(state, day), state.user.id).length > 0,
   );
@@ -30,7 +32,8 @@ export function RewriteDayButton({ day }: RewriteDayButtonProps) {
   return (
     <IconButton
       icon="sparkles-outline"
-      label={t('timeline.rewriteDay')}
+      label={t(isOnline ? 'timeline.rewriteDay' : 'rewrite.needsConnection')}
+      isDisabled={!isOnline}
       onPress={() => void rewriteAll(selectDayEntries(store.getState(), day))}
     />
   );

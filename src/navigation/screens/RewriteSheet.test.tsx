@@ -90,6 +90,18 @@ describe('accepting and undoing', () => {
 });
 
 describe('a selected timeline block', () => {
+  test.each([
+    ['No note', '', true],
+    ['Offline', NOTE, false],
+  ])('Rewrite is disabled and reads %j', async (reason, note, isOnline) => {
+    const { services } = await renderWithNotes([note]);
+    await longPressAt(getGridPoint('10:15'));
+
+    await act(async () => services.connectivity.setOnline(isOnline));
+
+    expect(screen.getByRole('button', { name: reason, disabled: true })).toBeOnTheScreen();
+  });
+
   test('Accept saves the proposal, and Undo restores the note', async () => {
     const { listDescriptions } = await renderWithNotes([NOTE]);
     await longPressAt(getGridPoint('10:15'));
