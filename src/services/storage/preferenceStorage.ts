@@ -9,7 +9,10 @@ const valuesSchema = z.record(z.string(), z.unknown()).catch({});
 export interface PreferenceStorage {
   /** Unreadable preferences load as empty, because each one has a default. */
   read(): Promise<Record<string, unknown>>;
-  /** Resolves to whether `values` were saved. */
+  /**
+   * Merges `values` into the stored ones, which the caller lacks after a failed `read`. Resolves to
+   * whether they were saved.
+   */
   write(values: Record<string, unknown>): Promise<boolean>;
 }
 
@@ -19,10 +22,25 @@ export function createPreferenceStorage(
 ): PreferenceStorage {
   const key = `${getUserKeyPrefix(userId)}preferences`;
   const enqueue = createSerialQueue();
+
+  /** Rejects when the storage fails. Text that is not JSON holds nothing to keep. */
+  async function readValues(): Promise<Record<string, unknown>> {
+    try {
+      return valuesSchema.parse(await readVersionedValue(storage, key));
+    } catch (error) {
+      if (error instanceof SyntaxError) return {};
+      throw error;
+    }
+  }
+
+  async function mergeValues(values: Record<string, unknown>): Promise<void> {
+    await writeVersionedValue(storage, key, { ...(await readValues()), ...values });
+  }
+
   return {
-    read: async () => valuesSchema.parse(await readVersionedValue(storage, key).catch(() => null)),
+    read: () => readValues().catch(() => ({})),
     write: (values) =>
-      enqueue(() => writeVersionedValue(storage, key, values)).then(
+      enqueue(() => mergeValues(values)).then(
         () => true,
         () => false,
       ),
