@@ -60,6 +60,7 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
+    './plugins/withoutPushEntitlement.ts',
     ['expo-notifications', { icon: './assets/notification-icon.png' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withStorageBackup.ts',

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 let infoPlist;
+let entitlements;
 let manifest;
 let gradleProperties;
 
@@ -12,6 +13,7 @@ beforeAll(() => {
   });
   const { ios, android } = JSON.parse(output)._internal.modResults;
   infoPlist = ios.infoPlist;
+  entitlements = ios.entitlements;
   manifest = android.manifest.manifest;
   gradleProperties = android.gradleProperties;
 });
@@ -32,6 +34,10 @@ test('the iOS app explains its use of the microphone and calendars, and uses not
 
 test('the iOS app declares no background mode', () => {
   expect(infoPlist.UIBackgroundModes).toBeUndefined();
+});
+
+test('the iOS app requests no entitlement', () => {
+  expect(entitlements).toEqual({});
 });
 
 test('iOS backups include AsyncStorage', () => {
