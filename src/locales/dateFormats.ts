@@ -1,8 +1,14 @@
 import dayjs from 'dayjs';
 import { getCalendars, getLocales } from 'expo-localization';
 
+/** For a browser, where expo-localization reports no clock format. */
+function inferIs24HourClock(): boolean {
+  const format = new Intl.DateTimeFormat(getLocales()[0].languageTag, { hour: 'numeric' });
+  return !format.resolvedOptions().hour12;
+}
+
 // Read once: each call crosses to native code, and lists format hundreds of times.
-const IS_24_HOUR_CLOCK = getCalendars()[0].uses24hourClock ?? true;
+const IS_24_HOUR_CLOCK = getCalendars()[0].uses24hourClock ?? inferIs24HourClock();
 const DAY_AND_MONTH = getLocales()[0].regionCode === 'US' ? 'MMM D' : 'D MMM';
 const DAY_MONTH_AND_YEAR = getLocales()[0].regionCode === 'US' ? 'MMM D, YYYY' : 'D MMM YYYY';
 

@@ -2,11 +2,10 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import type { WorkspaceFields } from '../domain/documents/workspace';
 
+export type RegionalDefaults = Pick<WorkspaceFields, 'currency' | 'time_zone' | 'week_start'>;
+
 /** Returns the settings that a new workspace takes from the device. */
-export function getRegionalDefaults(): Pick<
-  WorkspaceFields,
-  'currency' | 'time_zone' | 'week_start'
-> {
+export function getRegionalDefaults(): RegionalDefaults {
   const [calendar] = getCalendars();
   const [locale] = getLocales();
   return {
