@@ -1,7 +1,8 @@
-import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { NavigationContainerRefContext, StackActions, type Route } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
+import { getChangedFields } from '../domain/changes/editableFields';
 import type { PromptParams } from '../types/prompt';
 import type { PromptResults, RootRoutes } from '../types/routes';
 import { useCloseRoute } from './useCloseRoute';
@@ -22,7 +23,20 @@ function registerResolver(resolve: (result: unknown) => void): number {
   return promptCount;
 }
 
-/** Returns a function that opens a route and resolves with its result, or undefined on dismissal. */
+function isSamePrompt(
+  route: Route<string> | undefined,
+  name: string,
+  params: object = {},
+): boolean {
+  return (
+    route?.name === name && Object.keys(getChangedFields(route.params ?? {}, params)).length === 0
+  );
+}
+
+/**
+ * Returns a function that opens a route and resolves with its result, or undefined on dismissal.
+ * Repeating the prompt that is already showing, as a double tap does, resolves to undefined at once.
+ */
 export function usePrompt(): OpenPrompt {
   // The container outlives the caller's screen, so a toast's action can open a prompt too.
   const container = useRequiredContext(
@@ -32,6 +46,10 @@ export function usePrompt(): OpenPrompt {
   return useCallback<OpenPrompt>(
     (name, params) =>
       new Promise((resolve) => {
+        if (isSamePrompt(container.getCurrentRoute(), name, params)) {
+          resolve(undefined);
+          return;
+        }
         const promptId = registerResolver(resolve as (result: unknown) => void);
         Keyboard.dismiss();
         container.dispatch(StackActions.push(name, { ...params, promptId }));

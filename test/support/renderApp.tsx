@@ -32,6 +32,10 @@ export async function navigateTo(name, params?) {
   await advanceTime();
 }
 
+export function listRouteNames() {
+  return navigationRef.getRootState().routes.map((route) => route.name);
+}
+
 export function openTab(name, params?) {
   return navigateTo('Main', { screen: name, params });
 }
