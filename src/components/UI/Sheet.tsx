@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_SHEET_WIDTH, RADII, SPACING } from '../../theme/tokens';
 import { useIsWideLayout } from '../../theme/useIsWideLayout';
 import { defineStyles } from '../../theme/useTheme';
 import { DialogScope } from './DialogScope';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Typography } from './Typography';
 
 interface SheetProps {
@@ -35,11 +36,15 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // A `NoticeArea` sets `top` to 0, but on iOS a sheet covers its notices and the status bar.
+  const topInset = Math.max(top, initialWindowMetrics?.insets.top ?? 0);
   const isWide = useIsWideLayout();
   return (
     <DialogScope onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // On Android a sheet starts below any notices, not at the top of the window.
+        automaticOffset
         keyboardVerticalOffset={-bottom}
         style={[styles.container, isWide && styles.dialogContainer]}
       >
@@ -57,7 +62,7 @@ export function Sheet({
           style={[
             styles.sheet,
             isFullHeight && styles.fullHeight,
-            { marginTop: top + SPACING.xxxl, paddingBottom: isWide ? SPACING.sm : bottom },
+            { marginTop: topInset + SPACING.xxxl, paddingBottom: isWide ? SPACING.sm : bottom },
             isWide && styles.dialog,
           ]}
         >
@@ -77,9 +82,7 @@ export function Sheet({
           {isFullHeight ? (
             <View style={[styles.content, styles.fullHeight]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>

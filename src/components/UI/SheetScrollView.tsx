@@ -1,0 +1,55 @@
+import { useRef, type ReactNode } from 'react';
+import {
+  Platform,
+  ScrollView,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+/** Space below the focused field: enough for its error or hint. */
+const FIELD_CLEARANCE = 32;
+
+interface SheetScrollViewProps {
+  contentStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/**
+ * Keeps the focused field visible while the keyboard shrinks the sheet. Android and browsers do
+ * that themselves; iOS scrolls to a field only on focus, before the keyboard opens.
+ */
+export function SheetScrollView({ contentStyle, children }: SheetScrollViewProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const offsetRef = useRef(0);
+
+  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const content = contentRef.current;
+    if (Platform.OS !== 'ios' || !content) return;
+    // The callback does not run for a field outside `content`.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content, (_x, y, _width, height) => {
+      const minOffset = y + height + FIELD_CLEARANCE - layout.height;
+      if (offsetRef.current < minOffset)
+        scrollRef.current?.scrollTo({ y: minOffset, animated: false });
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        offsetRef.current = nativeEvent.contentOffset.y;
+      }}
+      onLayout={revealFocusedField}
+    >
+      <View ref={contentRef} style={contentStyle}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
