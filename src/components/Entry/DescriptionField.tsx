@@ -12,7 +12,6 @@ import { getProjectAssignmentFields } from '../../domain/entries/entryFields';
 import type { TimerFields } from '../../domain/timer/timerChanges';
 import { useAppStoreApi } from '../../hooks/useAppStore';
 import { getValidationMessage } from '../../locales/validationMessages';
-import { recordInteraction } from '../../store/timerActivity';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
 import { RewriteButton } from '../Rewrite/RewriteButton';
@@ -51,8 +50,6 @@ export function DescriptionField({ fields, onChange }: DescriptionFieldProps) {
   const issue = descriptionSchema.safeParse(fields.description).error?.issues[0];
 
   function handleChangeText(description: string) {
-    // The keyboard's touches do not reach `InteractionTracker`.
-    recordInteraction(store);
     setIsSuggesting(true);
     onChange({ description });
   }

@@ -5,6 +5,7 @@ import type { TimeRange } from '../../domain/time/ranges';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
 import { Button } from '../UI/Button';
 import { IconButton } from '../UI/IconButton';
+import { Notice } from '../UI/Notice';
 import { Sheet } from '../UI/Sheet';
 import { EntryFields } from './EntryFields';
 import { EntryTimeFields } from './EntryTimeFields';
@@ -20,14 +21,16 @@ interface EntryFormProps {
 export function EntryForm({ source }: EntryFormProps) {
   const { t } = useTranslation();
   const closeRoute = useCloseRoute();
-  const { draft, errors, isSaving, changeValues, saveEntry, deleteEntry } = useEntryForm(source);
+  const { draft, errors, isSaving, isDeleted, changeValues, saveEntry, deleteEntry } =
+    useEntryForm(source);
   const savedEntry = 'id' in source ? source : undefined;
   return (
     <Sheet
       title={t(savedEntry ? 'entry.editTitle' : 'entry.newTitle')}
       onClose={closeRoute}
       headerActions={
-        savedEntry && (
+        savedEntry &&
+        !isDeleted && (
           <IconButton
             icon="trash-outline"
             color="dangerText"
@@ -38,6 +41,7 @@ export function EntryForm({ source }: EntryFormProps) {
       }
       footer={<Button label={t('common.save')} isDisabled={isSaving} onPress={saveEntry} />}
     >
+      {isDeleted && <Notice tone="warning" message={t('entry.deletedElsewhere')} />}
       <SyncErrorNotice syncError={savedEntry?.sync_error} />
       <EntryFields fields={draft} onChange={changeValues}>
         <EntryTimeFields values={draft} errors={errors} onChange={changeValues} />

@@ -13,6 +13,7 @@ import {
   getTimeValues,
   type EntryFormValues,
 } from '../../domain/entries/entryForm';
+import type { TimeRange } from '../../domain/time/ranges';
 import { DateTimeField } from '../UI/DateTimeField';
 import { TextField } from '../UI/TextField';
 import { formatDurationWithUnits } from './entryText';
@@ -30,10 +31,25 @@ export function EntryTimeFields({ values, errors, onChange }: EntryTimeFieldsPro
   const { t } = useTranslation();
   const styles = useFieldRowStyles();
   const [wasDurationTyped, setWasDurationTyped] = useState(false);
+  // iOS reports the hour, minute and AM/PM wheels separately. Applying each to the same range keeps
+  // an intermediate start from moving the end.
+  const [rangeBeforeStartEdit, setRangeBeforeStartEdit] = useState<TimeRange | null>(null);
   const dayOffset = getEndDayOffset(values);
+
+  function handleStartChange(start: number) {
+    const range = rangeBeforeStartEdit ?? values;
+    setRangeBeforeStartEdit(range);
+    onChange(getTimeValues(setRangeStart(range, start)));
+  }
+
+  function handleRangeChange(range: TimeRange) {
+    setRangeBeforeStartEdit(null);
+    onChange(getTimeValues(range));
+  }
 
   function handleDurationChange(text: string) {
     setWasDurationTyped(true);
+    setRangeBeforeStartEdit(null);
     onChange(getDurationValues(values, text));
   }
 
@@ -44,7 +60,7 @@ export function EntryTimeFields({ values, errors, onChange }: EntryTimeFieldsPro
           mode="time"
           label={t('entry.start')}
           value={values.start}
-          onChange={(start) => onChange(getTimeValues(setRangeStart(values, start)))}
+          onChange={handleStartChange}
           containerStyle={styles.field}
         />
         <DateTimeField
@@ -53,7 +69,7 @@ export function EntryTimeFields({ values, errors, onChange }: EntryTimeFieldsPro
           value={values.end}
           error={errors.end}
           hint={dayOffset > 0 ? t('entry.dayOffset', { count: dayOffset }) : undefined}
-          onChange={(end) => onChange(getTimeValues(setRangeEnd(values, end)))}
+          onChange={(end) => handleRangeChange(setRangeEnd(values, end))}
           containerStyle={styles.field}
         />
       </View>
@@ -62,7 +78,7 @@ export function EntryTimeFields({ values, errors, onChange }: EntryTimeFieldsPro
           mode="date"
           label={t('entry.date')}
           value={values.start}
-          onChange={(start) => onChange(getTimeValues(moveRangeTo(values, start)))}
+          onChange={(start) => handleRangeChange(moveRangeTo(values, start))}
           containerStyle={styles.dateField}
         />
         <TextField

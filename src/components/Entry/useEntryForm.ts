@@ -2,6 +2,7 @@ import { useFormik, type FormikErrors } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Change } from '../../domain/changes/change';
 import {
   getEntryId,
   timeEntryFieldsSchema,
@@ -52,6 +53,7 @@ export function useEntryForm(source: FinishedEntry | TimeRange) {
   const closeRoute = useCloseRoute();
 
   const isSaved = 'id' in source;
+  const isDeleted = isSaved && source.deleted_at !== null;
   // Both are fixed when the form opens: a second tap on Save writes the same entry, and a remote
   // edit neither resets the form nor is overwritten by a field that the user left alone.
   const [entryId] = useState(() => (isSaved ? source.id : getEntryId(userId, createId())));
@@ -64,7 +66,9 @@ export function useEntryForm(source: FinishedEntry | TimeRange) {
 
   async function handleSubmit(values: EntryFormValues): Promise<void> {
     const change = buildEntryFormChange(entryId, values, isSaved ? initialValues : null);
-    if (!(await applyChanges([change], { undoMessage: t('entry.saved') }))) return;
+    const restoration: Change = { type: 'restore', collection: 'timeEntries', id: entryId };
+    const changes = isDeleted ? [restoration, change] : [change];
+    if (!(await applyChanges(changes, { undoMessage: t('entry.saved') }))) return;
     allowClose();
     closeRoute();
     const isMoved = values.start !== initialValues.start || values.end !== initialValues.end;
@@ -75,6 +79,7 @@ export function useEntryForm(source: FinishedEntry | TimeRange) {
     draft: { ...form.values, id: entryId, user_id: userId },
     errors: form.errors,
     isSaving: form.isSubmitting,
+    isDeleted,
     changeValues(values: Partial<EntryFormValues>) {
       void form.setValues((current) => ({ ...current, ...values }));
     },

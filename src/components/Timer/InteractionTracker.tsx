@@ -1,25 +1,27 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStoreApi } from '../../hooks/useAppStore';
 import { recordInteraction } from '../../store/timerActivity';
+import { TypingListenerContext } from '../UI/useTextChangeHandler';
 
 interface InteractionTrackerProps {
   children: ReactNode;
 }
 
-/** Observes every touch inside `children` for inactivity detection, and handles none of them. */
+/** Observes touches and typing inside `children` for inactivity detection, and handles neither. */
 export function InteractionTracker({ children }: InteractionTrackerProps) {
   const store = useAppStoreApi();
+  const handleInteraction = useCallback(() => recordInteraction(store), [store]);
 
   function handleTouchCapture() {
-    recordInteraction(store);
+    handleInteraction();
     return false;
   }
 
   return (
     <View onStartShouldSetResponderCapture={handleTouchCapture} style={styles.container}>
-      {children}
+      <TypingListenerContext value={handleInteraction}>{children}</TypingListenerContext>
     </View>
   );
 }

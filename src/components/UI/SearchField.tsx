@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING, TEXT_STYLES } from '../../theme/tokens'
 import { defineStyles, useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useTextChangeHandler } from './useTextChangeHandler';
 
 interface SearchFieldProps {
   /** Also the placeholder. */
@@ -20,6 +21,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
   const styles = useStyles();
   const { palette } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const handleChangeText = useTextChangeHandler(onChangeText);
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
       <Icon name="search-outline" size={18} color="textSecondary" />
@@ -29,7 +31,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         placeholder={label}
         placeholderTextColor={palette.textTertiary}
         value={value}
-        onChangeText={onChangeText}
+        onChangeText={handleChangeText}
         autoFocus={autoFocus}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

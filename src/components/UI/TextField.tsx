@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { TEXT_STYLES } from '../../theme/tokens';
 import { defineStyles, useTheme } from '../../theme/useTheme';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
+import { useTextChangeHandler } from './useTextChangeHandler';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** Rendered inside the box, after the text. */
@@ -17,6 +18,7 @@ export function TextField({
   hint,
   containerStyle,
   accessory,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -25,6 +27,7 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const { palette } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const handleChangeText = useTextChangeHandler(onChangeText);
   return (
     <FieldFrame label={label} error={error} hint={hint} containerStyle={containerStyle}>
       <View
@@ -38,6 +41,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={palette.textTertiary}
           {...inputProps}
+          onChangeText={handleChangeText}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,3 +1,4 @@
+import { getClockMinutes, setClockMinutes } from '../../domain/time/clockTime';
 import type { FieldProps } from './FieldFrame';
 
 export interface DateTimeFieldProps extends FieldProps {
@@ -11,5 +12,5 @@ export interface DateTimeFieldProps extends FieldProps {
 export function mergePickedValue(mode: 'date' | 'time', value: number, picked: Date): number {
   return mode === 'date'
     ? new Date(value).setFullYear(picked.getFullYear(), picked.getMonth(), picked.getDate())
-    : new Date(value).setHours(picked.getHours(), picked.getMinutes(), 0, 0);
+    : setClockMinutes(value, getClockMinutes(picked.getTime()));
 }

@@ -19,6 +19,14 @@ test('setRangeStart keeps the duration when the start moves past the end', () =>
   );
 });
 
+test('setRangeStart moves the start of an overnight entry past midnight', () => {
+  const range = { start: parseTime('22:30'), end: parseTime('06:30', '2027-01-14') };
+
+  expect(setRangeStart(range, parseTime('00:30'))).toEqual(
+    buildRange('00:30', '06:30', '2027-01-14'),
+  );
+});
+
 test('setRangeEnd returns an overnight end to the start day when it is later than the start', () => {
   const range = { start: parseTime('21:20'), end: parseTime('00:50', '2027-01-14') };
 

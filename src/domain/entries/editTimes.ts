@@ -1,23 +1,27 @@
 import dayjs from 'dayjs';
 
+import { MAX_ENTRY_DURATION_MS } from '../documents/limits';
+import { getClockMinutes, setClockMinutes } from '../time/clockTime';
 import { formatIsoDate } from '../time/days';
 import type { TimeRange } from '../time/ranges';
 import { MS_PER_MINUTE } from '../time/units';
 
 // How the editor's date and time pickers change the times of an entry, in the device's zone.
 
-function getClockMinutes(timestamp: number): number {
-  const date = dayjs(timestamp);
-  return date.hour() * 60 + date.minute();
-}
-
 /** Moves `range` to `start` and keeps its duration. */
 export function moveRangeTo(range: TimeRange, start: number): TimeRange {
   return { start, end: start + Math.max(range.end - range.start, 0) };
 }
 
-/** Sets the start of `range`. The end stays, unless `start` reaches it; then the duration stays. */
-export function setRangeStart(range: TimeRange, start: number): TimeRange {
+/**
+ * Starts `range` at the clock time of `picked`: on the next day if it would otherwise be too long,
+ * as when an overnight entry is set to start after midnight. The end stays, unless the start reaches
+ * it; then the duration stays.
+ */
+export function setRangeStart(range: TimeRange, picked: number): TimeRange {
+  const clockMinutes = getClockMinutes(picked);
+  const isTooLong = range.end - setClockMinutes(range.start, clockMinutes) > MAX_ENTRY_DURATION_MS;
+  const start = setClockMinutes(range.start, clockMinutes, isTooLong ? 1 : 0);
   return start < range.end ? { start, end: range.end } : moveRangeTo(range, start);
 }
 
@@ -25,9 +29,7 @@ export function setRangeStart(range: TimeRange, start: number): TimeRange {
 export function setRangeEnd({ start }: TimeRange, picked: number): TimeRange {
   const clockMinutes = getClockMinutes(picked);
   const dayOffset = clockMinutes < getClockMinutes(start) ? 1 : 0;
-  const date = dayjs(start);
-  const end = new Date(date.year(), date.month(), date.date() + dayOffset, 0, clockMinutes);
-  return { start, end: end.getTime() };
+  return { start, end: setClockMinutes(start, clockMinutes, dayOffset) };
 }
 
 /** Returns the number of calendar days from the date of `range.start` to that of `range.end`. */

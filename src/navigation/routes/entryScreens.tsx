@@ -4,7 +4,13 @@ import { ProjectPickerSheet } from '../screens/ProjectPickerSheet';
 
 export const entryScreens = (
   <>
-    <RootStack.Screen name="EntryEditor" component={EntryEditorSheet} options={SHEET_OPTIONS} />
+    <RootStack.Screen
+      name="EntryEditor"
+      component={EntryEditorSheet}
+      // Otherwise opening another entry from a notice would replace the form that is being edited.
+      getId={({ params }) => ('entryId' in params ? params.entryId : 'new')}
+      options={SHEET_OPTIONS}
+    />
     <RootStack.Screen name="ProjectPicker" component={ProjectPickerSheet} options={SHEET_OPTIONS} />
   </>
 );

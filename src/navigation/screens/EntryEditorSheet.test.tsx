@@ -11,6 +11,7 @@ import {
 import { pickDateTime } from '../../../test/support/pickDateTime';
 import {
   advanceTime,
+  listRouteNames,
   navigateTo,
   pressButton,
   pressControl,
@@ -60,6 +61,40 @@ describe('saving', () => {
     await pressButton('Save');
 
     expect(getEntry()).toMatchObject({ description: 'Call', end: parseTime('11:00') });
+  });
+
+  test('Save restores an entry that another device deleted, with the typed text', async () => {
+    const { getEntry, editRemotely } = await openEditor();
+
+    await typeText('Description', 'Call');
+    await editRemotely({ deleted_at: 2 });
+    await pressButton('Save');
+
+    expect(getEntry()).toMatchObject({ description: 'Call', deleted_at: null });
+  });
+
+  test('opening another entry keeps the typed text', async () => {
+    const otherEntry = buildEntry();
+    await openEditor({}, { timeEntries: [otherEntry] });
+    await typeText('Description', 'Call');
+
+    await navigateTo('EntryEditor', { entryId: otherEntry.id });
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Call');
+  });
+
+  test('a double tap on Close asks once', async () => {
+    await openEditor();
+    await typeText('Description', 'Call');
+    const closeButton = screen.getByRole('button', { name: 'Close' });
+
+    await act(async () => {
+      fireEvent.press(closeButton);
+      fireEvent.press(closeButton);
+    });
+
+    expect(listRouteNames()).toEqual(['Main', 'EntryEditor', 'Choice']);
   });
 
   test('a double tap on Save creates one entry', async () => {
@@ -124,6 +159,26 @@ describe('times', () => {
       start: Date.parse('2027-01-13T15:00+01:00'),
       end: Date.parse('2027-01-13T17:00+01:00'),
     });
+  });
+
+  test('a start that passes the end and returns leaves the end unchanged', async () => {
+    const { getEntry } = await openEditor();
+
+    await pickDateTime('Start', parseTime('21:00'));
+    await pickDateTime('Start', parseTime('09:15'));
+    await pressButton('Save');
+
+    expect(getEntry()).toMatchObject({ start: parseTime('09:15'), end: parseTime('10:00') });
+  });
+
+  test('a start past the end keeps the duration when its hour and minute are picked separately', async () => {
+    const { getEntry } = await openEditor();
+
+    await pickDateTime('Start', parseTime('14:00'));
+    await pickDateTime('Start', parseTime('14:30'));
+    await pressButton('Save');
+
+    expect(getEntry()).toMatchObject({ start: parseTime('14:30'), end: parseTime('15:30') });
   });
 
   test('picking a date moves both the start and the end', async () => {
@@ -219,12 +274,18 @@ describe('states', () => {
     expect(screen.queryByRole('button', { name: /^(Save|Delete)$/ })).not.toBeOnTheScreen();
   });
 
-  test('an entry that another device deleted shows a message', async () => {
+  test('an entry that was deleted before opening shows a message', async () => {
+    await openEditor({ deleted_at: 2 });
+
+    expect(screen.getByText('This entry has been deleted')).toBeOnTheScreen();
+  });
+
+  test('a deletion on another device is shown above the open form', async () => {
     const { editRemotely } = await openEditor();
 
     await editRemotely({ deleted_at: 2 });
 
-    expect(screen.getByText('This entry has been deleted')).toBeOnTheScreen();
+    expect(screen.getByText(/^This entry was deleted on another device/)).toBeOnTheScreen();
   });
 });
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryDetails } from '../../components/Entry/EntryDetails';
@@ -23,7 +24,15 @@ function SavedEntryEditor({ entryId }: { entryId: string }) {
   const entry = useAppStore((state) => state.tables.timeEntries.get(entryId));
   const userId = useAppStore((state) => state.user.id);
   const isHistoryLoaded = useAppStore((state) => state.isHistoryLoaded);
+  const tombstone = useAppStore((state) =>
+    entry ? undefined : state.tables.timeEntries.getIncludingTombstone(entryId),
+  );
+  const [wasOpenedDeleted] = useState(tombstone !== undefined);
 
+  // A deletion from another device must not remove the form with what was typed in it.
+  if (tombstone?.user_id === userId && isFinishedEntry(tombstone) && !wasOpenedDeleted) {
+    return <EntryForm source={tombstone} />;
+  }
   if (entry?.user_id === userId) {
     return isFinishedEntry(entry) ? <EntryForm source={entry} /> : <TimerForm entry={entry} />;
   }
