@@ -29,6 +29,8 @@ interface TimerActions {
   continueEntry(entry: TimerFields): Promise<boolean>;
   /** Stops the running timer at `end`, by default now. Past 24 hours it asks for the real end. */
   stopTimer(end?: number): Promise<boolean>;
+  /** Stops the running `entry` at `end`, and continues it from now. */
+  restartTimer(entry: TimerFields, end: number): Promise<boolean>;
 }
 
 function getStopMessage(start: number, end: number): string {
@@ -88,6 +90,8 @@ export function useTimerActions(): TimerActions {
       startTimer,
       continueEntry,
       stopTimer: (end = Date.now()) => stopRunningEntry(end, true),
+      restartTimer: async (entry, end) =>
+        (await stopRunningEntry(end, false)) && continueEntry(entry),
     };
   }, [t, createId, store, applyChanges, openPrompt, showToast]);
 }

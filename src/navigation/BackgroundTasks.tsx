@@ -1,3 +1,4 @@
+import { TimeZoneMonitor } from '../components/App/TimeZoneMonitor';
 import { CalendarMonitor } from '../components/Calendars/CalendarMonitor';
 import { EntitlementMonitor } from '../components/Plan/EntitlementMonitor';
 import { BillingWarnings } from '../components/Project/BillingWarnings';
@@ -9,6 +10,7 @@ export function BackgroundTasks() {
   return (
     <>
       <TimerMonitor />
+      <TimeZoneMonitor />
       <BillingWarnings />
       <EntitlementMonitor />
       <MembershipMonitor />

@@ -9,7 +9,6 @@ import { TeamNotices } from '../components/Team/TeamNotices';
 import { InteractionTracker } from '../components/Timer/InteractionTracker';
 import { useAppStore } from '../hooks/useAppStore';
 import { usePreference } from '../hooks/usePreference';
-import { useTimeZoneReload } from '../hooks/useTimeZoneReload';
 import { ToastStoreContext } from '../hooks/useToast';
 import { createToastStore } from '../store/createToastStore';
 import { THEME_PREFERENCE } from '../store/themePreference';
@@ -20,7 +19,6 @@ export function SignedInApp() {
   const [themeSetting] = usePreference(THEME_PREFERENCE);
   const [toastStore] = useState(createToastStore);
   const loadHistory = useAppStore((state) => state.loadHistory);
-  useTimeZoneReload();
 
   useEffect(() => {
     // The first frame goes to the timeline.

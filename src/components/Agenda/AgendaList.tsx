@@ -1,9 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 
 import type { AgendaDay } from '../../domain/agenda/buildAgenda';
 import type { TimeEntry } from '../../domain/documents/timeEntry';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useTimerActions } from '../../hooks/useTimerActions';
 import { AgendaDayHeading } from './AgendaDayHeading';
 import { AgendaRow } from './AgendaRow';
 import type { EntrySelection } from './useEntrySelection';
@@ -33,6 +35,15 @@ export function AgendaList({ days, query, selection, footer, onEndReached }: Age
     [days],
   );
 
+  const { continueEntry, stopTimer } = useTimerActions();
+  // One guard for all rows, because a new timer moves another row under the finger.
+  const runTapAction = useDoubleTapGuard();
+  const handleTimerPress = useCallback(
+    (entry: TimeEntry) =>
+      runTapAction(() => (entry.end === null ? stopTimer() : continueEntry(entry))),
+    [runTapAction, stopTimer, continueEntry],
+  );
+
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
@@ -45,6 +56,7 @@ export function AgendaList({ days, query, selection, footer, onEndReached }: Age
         dayEnd={day.range.end}
         isSelected={selection.selectedIds?.has(entry.id)}
         onToggle={selection.toggleEntries}
+        onTimerPress={handleTimerPress}
       />
     );
   }

@@ -5,7 +5,6 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import type { TimeEntry } from '../../domain/documents/timeEntry';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useTimerActions } from '../../hooks/useTimerActions';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { EntryRow } from '../Entry/EntryRow';
 import { useDeleteEntries } from '../Entry/useDeleteEntries';
@@ -21,6 +20,8 @@ interface AgendaRowProps {
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
   onToggle: (entryIds: readonly string[]) => void;
+  /** Stops a running entry, or continues a finished one. */
+  onTimerPress: (entry: TimeEntry) => void;
 }
 
 export const AgendaRow = memo(function AgendaRow({
@@ -29,18 +30,18 @@ export const AgendaRow = memo(function AgendaRow({
   dayEnd,
   isSelected,
   onToggle,
+  onTimerPress,
 }: AgendaRowProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const deleteEntries = useDeleteEntries();
-  const { continueEntry, stopTimer } = useTimerActions();
   const offsetX = useSharedValue(0);
   const isSelecting = isSelected !== undefined;
 
   const handleOpen = () => navigation.navigate('EntryEditor', { entryId: entry.id });
   const handleToggle = () => onToggle([entry.id]);
   const handleDelete = () => void deleteEntries([entry.id]);
-  const handleTimer = () => void (entry.end === null ? stopTimer() : continueEntry(entry));
+  const handleTimer = () => onTimerPress(entry);
 
   /** A swipe with a mouse also ends in a click. */
   function runUnlessSwiping(action: () => void) {

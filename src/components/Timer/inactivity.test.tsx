@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildEntry, listRecords, parseTime } from '../../../test/support/documents';
 import {
+  buildEntry,
+  buildWorkspace,
+  listRecords,
+  parseTime,
+} from '../../../test/support/documents';
+import {
+  listRouteNames,
   navigateTo,
   openTab,
   pressButton,
@@ -55,6 +61,49 @@ describe('inactivity', () => {
       { description: 'Call', end: parseTime('09:05') },
       { description: 'Call', start: parseTime('10:00'), end: null },
     ]);
+  });
+
+  test('"Discard and keep running" offers no Continue', async () => {
+    await startTimer();
+
+    await resumeAt('10:00');
+    await pressButton('Discard and keep running');
+
+    expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+  });
+
+  test.each([
+    ['Search entries', 'Main', { screen: 'Agenda' }],
+    ['Duration', 'EntryEditor', { start: parseTime('07:00'), end: parseTime('08:00') }],
+  ])('typing in %s postpones the prompt', async (label, routeName, params) => {
+    await startTimer();
+    await navigateTo(routeName, params);
+    await resumeAt('09:08');
+    await typeText(label, '45');
+
+    await resumeAt('09:12');
+
+    expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+  });
+
+  describe('a sheet that closes itself under the prompt', () => {
+    beforeEach(async () => {
+      const { store } = await startTimer();
+      await navigateTo('Paywall', { feature: 'sync' });
+      await resumeAt('10:00');
+      const records = listRecords({ workspaces: [buildWorkspace({ plan: 'solo_plus' })] });
+      await act(() => store.getState().putDocuments(records));
+    });
+
+    test('stays while the prompt is open', () => {
+      expect(listRouteNames()).toEqual(['Main', 'Paywall', 'Inactivity']);
+    });
+
+    test('closes after the answer', async () => {
+      await pressButton('Keep');
+
+      expect(listRouteNames()).toEqual(['Main']);
+    });
   });
 
   test.each(['Keep', 'Close'])('%s leaves the timer running from its start', async (name) => {
@@ -171,8 +220,25 @@ describe('reminders', () => {
   test('Stop cancels the reminders', async () => {
     const { services } = await startTimer(WITH_REMINDERS);
 
+    await resumeAt('09:05');
     await pressButton('Stop timer');
 
     expect(services.notifications.scheduled).toEqual([]);
+  });
+
+  test('sign-out cancels the reminders', async () => {
+    const { services, sessionStore } = await startTimer(WITH_REMINDERS);
+
+    await act(() => sessionStore.getState().signOut());
+
+    expect(services.notifications.scheduled).toEqual([]);
+  });
+
+  test("the reminders stay scheduled when the app's views unmount", async () => {
+    const { services } = await startTimer(WITH_REMINDERS);
+
+    screen.unmount();
+
+    expect(services.notifications.scheduled).toHaveLength(2);
   });
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { TEST_NOW, buildEntry, buildProject, parseTime } from '../../../test/support/documents';
 import { pickDateTime } from '../../../test/support/pickDateTime';
@@ -13,6 +14,7 @@ import {
 } from '../../../test/support/renderApp';
 import { restartApp, resumeAt, startTimer } from '../../../test/support/timerSteps';
 import { MS_PER_HOUR } from '../../domain/time/units';
+import * as typographyModule from '../UI/Typography';
 
 describe('starting and stopping', () => {
   test('Stop saves the time since Start', async () => {
@@ -29,10 +31,51 @@ describe('starting and stopping', () => {
   test('Stop under a minute saves 1 minute and says so', async () => {
     const { tables } = await startTimer();
 
+    await resumeAt('09:00:20');
     await pressButton('Stop timer');
 
     expect(tables.timeEntries.list()).toMatchObject([{ end: parseTime('09:01') }]);
     expect(screen.getByText(/^Saved as 1 minute/)).toBeOnTheScreen();
+  });
+
+  test('a double tap on Start leaves the timer running', async () => {
+    const { tables } = await startTimer();
+
+    await advanceTime(200);
+    await pressButton('Stop timer');
+
+    expect(tables.timeEntries.list()).toMatchObject([{ end: null }]);
+  });
+
+  test('a double tap on Stop starts no timer', async () => {
+    const { tables } = await renderApp({ timeEntries: [buildEntry({ end: null })] });
+
+    await pressButton('Stop timer');
+    await advanceTime(200);
+    await pressButton('Start timer');
+
+    expect(tables.timeEntries.list()).toMatchObject([{ end: TEST_NOW }]);
+  });
+
+  test("a double tap on Agenda's Continue does not stop the row that moves under it", async () => {
+    const { tables } = await renderApp({ timeEntries: [buildEntry({ description: 'Call' })] });
+    await openTab('Agenda');
+
+    await pressButton('Continue Call');
+    await pressButton('Stop timer');
+
+    expect(tables.timeEntries.listRunning()).toHaveLength(1);
+  });
+
+  test('a tick renders no text but the clock', async () => {
+    const renderText = jest.spyOn(typographyModule, 'Typography');
+    await startTimer();
+    await resumeAt('09:05:10');
+    renderText.mockClear();
+
+    await advanceTime(1000);
+
+    expect(renderText.mock.calls.map(([props]) => props.children)).toEqual(['0:05:11']);
   });
 
   test('Continue after Stop starts a new timer', async () => {
@@ -104,6 +147,19 @@ describe('timer sheet', () => {
     await navigateTo('Timer');
     await typeText('Description', 'Call');
     await pressButton(name);
+
+    expect(tables.timeEntries.list()).toMatchObject([{ description: 'Call' }]);
+  });
+
+  test('leaving the app straight after typing saves the description', async () => {
+    const { tables } = await startTimer();
+    AppState.addEventListener.mockClear();
+    await navigateTo('Timer');
+    await typeText('Description', 'Call');
+
+    await act(async () =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+    );
 
     expect(tables.timeEntries.list()).toMatchObject([{ description: 'Call' }]);
   });

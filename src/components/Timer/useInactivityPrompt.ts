@@ -20,7 +20,7 @@ export function useInactivityPrompt(entryId: string): void {
     'NavigationContainerRefContext',
   );
   const openPrompt = usePrompt();
-  const { stopTimer, continueEntry } = useTimerActions();
+  const { stopTimer, restartTimer } = useTimerActions();
   const promptAt = useAppStore((state) => selectIdleSchedule(state)?.promptAt ?? Infinity);
   const isDue = useClockValue(MS_PER_SECOND, (now) => now >= promptAt);
   const hasSync = useHasFeature('sync');
@@ -53,14 +53,13 @@ export function useInactivityPrompt(entryId: string): void {
       if (entry?.id !== entryId || !schedule) return;
 
       resetInactivity(store, entryId);
-      if (answer === undefined || answer === 'keep') return;
-      const isStopped = await stopTimer(schedule.idleStart);
-      if (isStopped && answer === 'discardAndContinue') await continueEntry(entry);
+      if (answer === 'discard') await stopTimer(schedule.idleStart);
+      if (answer === 'discardAndContinue') await restartTimer(entry, schedule.idleStart);
     }
 
     if (!isDue || isAwaitingSync || isOpenRef.current) return undefined;
     // At launch this effect runs before the navigator accepts actions.
     const timer = setTimeout(askAboutIdleTime);
     return () => clearTimeout(timer);
-  }, [isDue, isAwaitingSync, entryId, store, openPrompt, stopTimer, continueEntry]);
+  }, [isDue, isAwaitingSync, entryId, store, openPrompt, stopTimer, restartTimer]);
 }

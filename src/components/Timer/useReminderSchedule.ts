@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { listTimerReminders, type TimerReminder } from '../../domain/timer/reminders';
+import { listTimerReminders } from '../../domain/timer/reminders';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePreference } from '../../hooks/usePreference';
 import { useServices } from '../../hooks/useServices';
@@ -18,26 +18,22 @@ export function useReminderSchedule(): void {
   const { notifications } = useServices();
   const showToast = useToast();
   const [isEnabled] = usePreference(REMINDERS_PREFERENCE);
-  const start = useAppStore((state) => selectRunningEntry(state)?.start);
-  const idleSchedule = useAppStore(useShallow(selectIdleSchedule));
+  const start = useAppStore((state) => (isEnabled ? selectRunningEntry(state)?.start : undefined));
+  const idleSchedule = useAppStore(
+    useShallow((state) => (isEnabled ? selectIdleSchedule(state) : null)),
+  );
 
+  // No cleanup: Android unmounts the app when its activity ends, and the reminders must outlive that.
   useEffect(() => {
-    function scheduleReminders(reminders: readonly TimerReminder[]) {
-      const requests = reminders.map(({ kind, since, dueAt }) => ({
-        title: t(`timerReminders.${kind}.title`),
-        body: t(`timerReminders.${kind}.body`, { time: formatClockTime(since) }),
-        dueAt,
-      }));
-      notifications
-        .replaceAll(requests)
-        .catch(() => showToast({ message: t('timerReminders.failed'), isWarning: true }));
-    }
-
-    if (!isEnabled) return undefined;
-    scheduleReminders(
-      start === undefined ? [] : listTimerReminders(start, idleSchedule, Date.now()),
-    );
-    // Runs on sign-out, but not when the app is killed, so the reminders outlive the process.
-    return () => scheduleReminders([]);
-  }, [isEnabled, start, idleSchedule, notifications, showToast, t]);
+    const reminders =
+      start === undefined ? [] : listTimerReminders(start, idleSchedule, Date.now());
+    const requests = reminders.map(({ kind, since, dueAt }) => ({
+      title: t(`timerReminders.${kind}.title`),
+      body: t(`timerReminders.${kind}.body`, { time: formatClockTime(since) }),
+      dueAt,
+    }));
+    notifications
+      .replaceAll(requests)
+      .catch(() => showToast({ message: t('timerReminders.failed'), isWarning: true }));
+  }, [start, idleSchedule, notifications, showToast, t]);
 }

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { descriptionSchema } from '../../domain/documents/fields';
 import type { TimeEntry, TimeEntryFields } from '../../domain/documents/timeEntry';
@@ -9,7 +10,7 @@ const TYPING_DEBOUNCE_MS = 800;
 
 /**
  * Edits the running `entry` without a Save button. A field is saved at once; the description is
- * saved after a pause in typing, and on unmount.
+ * saved after a pause in typing, on leaving the app, and on unmount.
  */
 export function useTimerDraft(entry: TimeEntry) {
   const store = useAppStoreApi();
@@ -34,7 +35,14 @@ export function useTimerDraft(entry: TimeEntry) {
     const timer = setTimeout(() => handleSaveDue(), TYPING_DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [unsavedDescription]);
-  useEffect(() => () => handleSaveDue(), []);
+  useEffect(() => {
+    // JavaScript timers pause in the background, where the system may end the process.
+    const subscription = AppState.addEventListener('change', () => handleSaveDue());
+    return () => {
+      subscription.remove();
+      handleSaveDue();
+    };
+  }, []);
 
   function changeFields({ description: newDescription, ...fields }: Partial<TimeEntryFields>) {
     if (newDescription !== undefined) setUnsavedDescription(newDescription);

@@ -7,6 +7,10 @@ import type { NotificationScheduler, ScheduledNotification } from './notificatio
 
 const CHANNEL_ID = 'timer';
 
+async function hasPermission(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
 async function requestPermission(): Promise<boolean> {
   // Android shows its permission prompt only after the app has created a channel.
   if (Platform.OS === 'android') {
@@ -21,6 +25,8 @@ async function requestPermission(): Promise<boolean> {
 async function replaceAll(notifications: readonly ScheduledNotification[]): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
   await Notifications.dismissAllNotificationsAsync();
+  // The user can revoke permission at any time, and iOS may then reject a request.
+  if (!(await hasPermission())) return;
   for (const { title, body, dueAt } of notifications) {
     await Notifications.scheduleNotificationAsync({
       content: { title, body },
@@ -37,7 +43,7 @@ export function createDeviceNotifications(): NotificationScheduler {
   // In order, or a slow schedule could outlive the Stop that follows it.
   const enqueue = createSerialQueue();
   return {
-    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    hasPermission,
     requestPermission,
     replaceAll: (notifications) => enqueue(() => replaceAll(notifications)),
   };
