@@ -267,6 +267,17 @@ describe('plans', () => {
   });
 });
 
+test.each([
+  ['a create', buildEntryCreate({ projectName: 'Website' })],
+  ['an update', buildEntryUpdate({ description: 'Call', projectName: 'Website' })],
+])('applyChanges drops an unknown field of %s', async (_name, change) => {
+  const { applyChanges, tables } = await createState();
+
+  applyChanges([change]);
+
+  expect(tables.timeEntries.get(change.id)).not.toHaveProperty('projectName');
+});
+
 describe('undo', () => {
   test('the inverse of a create leaves a tombstone', async () => {
     const { applyChanges, tables } = await createState();

@@ -28,14 +28,17 @@ function createBlankDocument(change: Change, context: ChangeContext): SyncFields
   };
 }
 
+/** A spread can put any key in `change.fields`, and the rules refuse a document with an unknown one. */
 function getAssignedFields(change: Change, now: number): object {
   switch (change.type) {
     case 'create':
-      return { ...change.fields, deleted_at: null };
-    case 'update':
+      return { ...pickEditableFields(change.collection, change.fields), deleted_at: null };
+    case 'update': {
+      const fields = pickEditableFields(change.collection, change.fields);
       return change.collection === 'timeEntries' && change.fields.start !== undefined
-        ? { utc_offset_min: getUtcOffsetMinutes(change.fields.start), ...change.fields }
-        : change.fields;
+        ? { utc_offset_min: getUtcOffsetMinutes(change.fields.start), ...fields }
+        : fields;
+    }
     case 'stop':
       return { end: change.end };
     case 'delete':
