@@ -11,15 +11,15 @@ function getBatchSizes(documents, role) {
   return splitIntoBatches(listRecords(documents), role).map((batch) => batch.length);
 }
 
-test('splitIntoBatches limits a batch to 300 documents', () => {
-  expect(getBatchSizes({ timeEntries: buildEntriesOnDistinctProjects(650) }, 'owner')).toEqual([
-    300, 300, 50,
+test('splitIntoBatches doubles the batch size from 10 documents up to 300', () => {
+  expect(getBatchSizes({ timeEntries: buildEntriesOnDistinctProjects(950) }, 'owner')).toEqual([
+    10, 20, 40, 80, 160, 300, 300, 40,
   ]);
 });
 
-test("splitIntoBatches limits a member's batch to 18 projects", () => {
+test("splitIntoBatches limits a member's batch to 17 projects", () => {
   expect(getBatchSizes({ timeEntries: buildEntriesOnDistinctProjects(40) }, 'member')).toEqual([
-    18, 18, 4,
+    10, 17, 13,
   ]);
 });
 
