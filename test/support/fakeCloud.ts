@@ -64,3 +64,9 @@ export function createFakeCloud(options: CloudOptions = {}) {
 
   return { server, pushDocuments, createServices, addDevice, restartDevice };
 }
+
+export async function createSyncedDevice(options?: CloudOptions) {
+  const cloud = createFakeCloud(options);
+  const device = await cloud.addDevice();
+  return { cloud, device, server: cloud.server, database: device.services.database };
+}

@@ -40,6 +40,7 @@ const USER_ACTIONS = {
   stopTimer: ({ timer, now }) => (timer ? [buildStopChange(timer, now)] : []),
   describeTimer: (input) =>
     input.timer ? USER_ACTIONS.describeEntry({ ...input, entry: input.timer }) : [],
+  undo: ({ inverse }) => inverse,
   renameProject: ({ newId }) => [
     { type: 'update', collection: 'projects', id: 'project1', fields: { name: newId } },
   ],
@@ -63,6 +64,7 @@ const ENVIRONMENT_ACTIONS = {
   failDocumentStorage(node) {
     node.isStorageFailing = true;
   },
+  enterForeground: ({ device }) => device.engine.retryNow(),
   restart: (node) => node.restart(),
   waitSeconds: (_node, value) => settleSync(value * MS_PER_SECOND),
   waitHours: (_node, value) => settleSync((value % 30) * MS_PER_HOUR),
@@ -79,6 +81,7 @@ class SimulationNode {
   isStorageFailing = false;
   /** Every document version that this device's edits have produced and saved. */
   edits = [];
+  inverse = [];
 
   constructor(
     private cloud,
@@ -116,11 +119,9 @@ class SimulationNode {
     const trueTime = Date.now();
     const now = trueTime + this.clockSkewMs;
     jest.setSystemTime(now);
-    store
-      .getState()
-      .applyChanges(
-        buildChanges({ entry: entries[value % entries.length], timer, value, newId, now }),
-      );
+    const entry = entries[value % entries.length];
+    const changes = buildChanges({ entry, timer, value, newId, now, inverse: this.inverse });
+    this.inverse = store.getState().applyChanges(changes).inverse ?? [];
     jest.setSystemTime(trueTime);
   }
 

@@ -71,7 +71,6 @@ export class QueueFlush {
   }
 
   private async handleRefusal(batch: readonly WritableRecord[]): Promise<boolean> {
-    if (!(await this.confirmUploadAccess())) return false;
     const [firstRecord] = batch;
     if (firstRecord && batch.length === 1) return this.handleRefusedRecord(firstRecord);
 
@@ -83,31 +82,39 @@ export class QueueFlush {
     );
   }
 
-  /** Reads the membership and the plan, whose listeners may be behind the refusal. */
-  private async confirmUploadAccess(): Promise<boolean> {
-    const { services, replica } = this.context;
-    const { member } = replica.getState();
-    const keys: DocumentKey[] = [
-      { collection: 'members', id: member.id },
-      { collection: 'workspaces', id: member.workspace_id },
-    ];
-    for (const key of keys) {
-      const result = await services.database.readDocument(key);
-      if (result.status !== 'ok' || !result.data || this.isCancelled) return false;
-      void storeServerRecords(this.context, [result.data]);
-    }
-    return findUploadRestriction(replica.getState()) === null;
-  }
-
   private async handleRefusedRecord(record: WritableRecord): Promise<boolean> {
     const { services, replica } = this.context;
     const { collection, document } = record;
     const stored = await services.database.readDocument({ collection, id: document.id });
-    if (stored.status === 'unavailable' || this.isCancelled) return false;
+    // Access is confirmed last, because a sign-out or a removal makes the server refuse that read too.
+    if (stored.status === 'unavailable' || !(await this.confirmUploadAccess())) return false;
 
     // A version that was edited meanwhile gets its own attempt.
     if (findPendingVersion(replica.getState().tables, record)?.document === document)
       dequeueRefusedRecord(this.context, record, stored.status === 'ok' ? stored.data : undefined);
     return true;
+  }
+
+  /** Reads the membership and the plan, whose listeners may be behind the refusal. */
+  private async confirmUploadAccess(): Promise<boolean> {
+    const { replica } = this.context;
+    const { member } = replica.getState();
+    return (
+      (await this.refreshDocument({ collection: 'members', id: member.id })) &&
+      (await this.refreshDocument({ collection: 'workspaces', id: member.workspace_id })) &&
+      findUploadRestriction(replica.getState()) === null
+    );
+  }
+
+  private async refreshDocument(key: DocumentKey): Promise<boolean> {
+    const table = this.context.replica.getState().tables[key.collection];
+    const previousVersion = table.get(key.id);
+    const result = await this.context.services.database.readDocument(key);
+    if (result.status !== 'ok' || !result.data || this.isCancelled) return false;
+
+    // A version that the listener delivered during the read may be newer than the reply.
+    if (table.get(key.id) === previousVersion) void storeServerRecords(this.context, [result.data]);
+    // Storing a new role cancels this flush.
+    return !this.isCancelled;
   }
 }

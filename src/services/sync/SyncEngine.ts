@@ -66,6 +66,8 @@ export class SyncEngine {
   async retryNow(): Promise<void> {
     if (!this.mirror || !this.services.connectivity.isOnline()) return;
     this.syncStore.setState(({ isOffline }) => ({ isConnecting: !isOffline }));
+    // Reconnecting fails a page that is being downloaded, which must not show as offline.
+    if (this.mirror.isStarting()) this.mirror.stop();
     await this.services.database.reconnect();
     if (this.mirror?.isStarting() || this.mirror?.hasFailure()) {
       this.mirrorRetryTimer.reset();

@@ -6,7 +6,7 @@ import { FIELD_SCHEMAS } from '../../domain/documents/collections';
 import { pickEditableFields } from '../../domain/changes/editableFields';
 import { countPendingDocuments } from '../../domain/sync/pendingRecords';
 import { resolveConflict } from '../../domain/sync/resolveConflict';
-import { MS_PER_HOUR, MS_PER_SECOND } from '../../domain/time/units';
+import { MS_PER_HOUR, MS_PER_SECOND, MS_PER_WEEK } from '../../domain/time/units';
 
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 100);
 const TIMEOUT_PER_SCHEDULE_MS = 1000;
@@ -17,6 +17,7 @@ const clockSkewArbitrary = fc.constantFrom(
   -MS_PER_HOUR,
   MS_PER_HOUR,
   -48 * MS_PER_HOUR,
+  520 * MS_PER_WEEK,
 );
 const stepArbitrary = fc.record({
   action: fc.constantFrom(...ACTION_NAMES),

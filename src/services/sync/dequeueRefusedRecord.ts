@@ -22,8 +22,9 @@ export function dequeueRefusedRecord(
   const refusedRecord = setSyncFields(record, { sync_error: reason });
   syncStore.setState({ lastRefusedRecord: refusedRecord });
 
-  // Tracked time and new documents exist nowhere else, so they stay on the device.
-  if (record.collection === 'timeEntries' || !storedRecord) {
+  // Tracked time and new documents exist nowhere else, so they stay on the device. So does an edit
+  // that the plan allowed when it was made: a downgrade never discards data.
+  if (record.collection === 'timeEntries' || !storedRecord || reason === 'plan') {
     void state.putDocuments([refusedRecord]);
     return;
   }

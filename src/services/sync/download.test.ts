@@ -255,6 +255,24 @@ describe('the connection', () => {
     expect(device.getSyncState().isOffline).toBe(false);
   });
 
+  test('is not offline when a return to the foreground interrupts a page', async () => {
+    const cloud = createFakeCloud();
+    const services = cloud.createServices();
+    const requests = [];
+    services.database.transmit = () => new Promise((resolve) => requests.push(resolve));
+    services.database.reconnect = () => {
+      requests.splice(0).forEach((deliver) => deliver(false));
+      return settleSync();
+    };
+    const device = await cloud.addDevice(services);
+    const offlineValues = [];
+    device.engine.syncStore.subscribe(({ isOffline }) => offlineValues.push(isOffline));
+
+    await device.engine.retryNow();
+
+    expect(offlineValues).not.toContain(true);
+  });
+
   test('delivers nothing after the engine has stopped', async () => {
     const cloud = createFakeCloud();
     const device = await cloud.addDevice();

@@ -149,3 +149,44 @@ test('an edit made while the previous one is being flushed reaches the server', 
 
   expect(cloud.server.listDocuments('timeEntries')).toMatchObject([{ description: 'Second' }]);
 });
+
+test('undoing an uploaded Stop leaves one running entry on both devices', async () => {
+  const { deviceA, deviceB } = await createDevices([TIMER]);
+  const { inverse } = deviceA.store
+    .getState()
+    .applyChanges([buildStopChange(TIMER, parseTime('07:30'))]);
+  await settleSync();
+
+  deviceA.applyChanges(...inverse);
+  await deviceB.setOnline(true);
+
+  const expectedEntries = [{ start: parseTime('05:30'), end: null }];
+  expect(deviceA.tables.timeEntries.list()).toMatchObject(expectedEntries);
+  expect(deviceB.tables.timeEntries.list()).toMatchObject(expectedEntries);
+});
+
+test('undoing an edit of a timer keeps the end that sync has since given it', async () => {
+  const { deviceA, deviceB } = await createDevices([]);
+  deviceA.applyChanges(buildStartChange(TIMER.id, TIMER.start));
+  const { inverse } = deviceA.store
+    .getState()
+    .applyChanges([
+      { type: 'update', collection: 'timeEntries', id: TIMER.id, fields: { description: 'Typo' } },
+    ]);
+  deviceB.applyChanges(buildStartChange('user1_b', parseTime('09:30')));
+  await deviceB.setOnline(true);
+
+  deviceA.applyChanges(...inverse);
+  await settleSync();
+
+  expectEntry([deviceA, deviceB], TIMER.id, { end: parseTime('09:30'), description: '' });
+});
+
+test('an edit holds after one from a device whose clock is in the year 2099', async () => {
+  const { deviceA, deviceB } = await createDevices([{ ...ENTRY, updated_at: Date.UTC(2099, 0) }]);
+
+  deviceB.updateEntry(ENTRY.id, { description: 'From B' });
+  await deviceB.setOnline(true);
+
+  expectEntry([deviceA, deviceB], ENTRY.id, { description: 'From B' });
+});

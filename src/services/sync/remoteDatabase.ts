@@ -27,6 +27,7 @@ export interface RemoteDatabase {
   watchDocument(key: DocumentKey, observer: RemoteObserver): () => void;
   /** Watches the documents whose `synced_at` is at least `minSyncedAt`. Returns an unsubscribe function. */
   watchQuery(query: SyncQuery, minSyncedAt: number, observer: RemoteObserver): () => void;
+  /** Reads from the server, also while a listener of `key` is behind it. */
   readDocument(key: DocumentKey): Promise<RemoteResult<DocumentRecord | undefined>>;
   readPage(
     query: SyncQuery,

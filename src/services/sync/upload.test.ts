@@ -1,12 +1,10 @@
+import { buildClient, buildEntry, buildProject, buildRate } from '../../../test/support/documents';
 import {
-  buildClient,
-  buildEntry,
-  buildMember,
-  buildProject,
-  buildRate,
-  buildWorkspace,
-} from '../../../test/support/documents';
-import { createFakeCloud, installFakeClock, settleSync } from '../../../test/support/fakeCloud';
+  createFakeCloud,
+  createSyncedDevice,
+  installFakeClock,
+  settleSync,
+} from '../../../test/support/fakeCloud';
 import { buildCreateChange } from '../../../test/support/syncDevice';
 import { MS_PER_HOUR, MS_PER_SECOND } from '../../domain/time/units';
 
@@ -22,18 +20,12 @@ const PENDING = { synced_at: null, sync_error: null };
 
 beforeEach(installFakeClock);
 
-async function createDevice(options?) {
-  const cloud = createFakeCloud(options);
-  const device = await cloud.addDevice();
-  return { cloud, device, server: cloud.server, database: device.services.database };
-}
-
 describe('the queue', () => {
   test.each([
     ['owner', 'free'],
     ['member', 'solo_pro'],
   ])('uploads nothing for the role %s on the plan %s', async (role, plan) => {
-    const { device, server } = await createDevice({ role, plan });
+    const { device, server } = await createSyncedDevice({ role, plan });
 
     device.applyChanges(CREATE_ENTRY);
     await settleSync(MS_PER_HOUR);
@@ -42,7 +34,7 @@ describe('the queue', () => {
   });
 
   test('survives a restart', async () => {
-    const { cloud, device, server } = await createDevice();
+    const { cloud, device, server } = await createSyncedDevice();
     await device.setOnline(false);
     device.applyChanges(CREATE_ENTRY);
     await settleSync();
@@ -54,7 +46,7 @@ describe('the queue', () => {
   });
 
   test('uploads parents before children', async () => {
-    const { device, server } = await createDevice();
+    const { device, server } = await createSyncedDevice();
 
     device.applyChanges(
       CREATE_ENTRY,
@@ -71,7 +63,7 @@ describe('the queue', () => {
   });
 
   test('finds an edit without listing all entries', async () => {
-    const { device, server } = await createDevice();
+    const { device, server } = await createSyncedDevice();
     const listAll = jest.spyOn(device.tables.timeEntries, 'listIncludingTombstones');
 
     device.applyChanges(CREATE_ENTRY);
@@ -94,7 +86,7 @@ describe('the queue', () => {
   });
 
   test('doubles the delay between failed attempts, up to a minute', async () => {
-    const { device, database } = await createDevice();
+    const { device, database } = await createSyncedDevice();
     const start = Date.now();
     const attemptSeconds = [];
     database.transmit = () => {
@@ -109,7 +101,7 @@ describe('the queue', () => {
   });
 
   test('retries at once on reconnect while an earlier request hangs', async () => {
-    const { device, server, database } = await createDevice();
+    const { device, server, database } = await createSyncedDevice();
     database.transmit = () => new Promise(() => {});
     device.applyChanges(CREATE_ENTRY);
     await settleSync();
@@ -122,7 +114,7 @@ describe('the queue', () => {
   });
 
   test('keeps a plan that arrived before the reply to a settings change', async () => {
-    const { cloud, device, server, database } = await createDevice();
+    const { cloud, device, server, database } = await createSyncedDevice();
     database.delayReplies(MS_PER_SECOND);
     device.applyChanges({
       type: 'update',
@@ -141,121 +133,9 @@ describe('the queue', () => {
   });
 });
 
-describe('a refused write', () => {
-  /** Returns a member's device after the server refused its entry on a project that it has lost. */
-  async function refuseEntry(...otherChanges) {
-    const projects = [buildProject({ member_ids: ['user1'] })];
-    const setup = await createDevice({ plan: 'team', role: 'member', projects });
-    setup.server.shouldRefuseWrite = ({ document }) => document.project_id === 'project1';
-    setup.device.applyChanges(
-      buildCreateChange('timeEntries', { ...ENTRY, project_id: 'project1' }),
-      ...otherChanges,
-    );
-    setup.cloud.pushDocuments({ projects: [buildProject()] });
-    await settleSync();
-    return setup;
-  }
-
-  /** Changes `documents` on the server, which then refuses every write, before the listeners know. */
-  function revokeAccess({ cloud, server, database }, documents) {
-    database.setSnapshotsPaused(true);
-    cloud.pushDocuments(documents);
-    server.shouldRefuseWrite = () => true;
-  }
-
-  test('of an entry stays on the device with its reason after a restart', async () => {
-    const { cloud, device } = await refuseEntry();
-
-    const { tables } = await cloud.restartDevice(device);
-
-    expect(tables.timeEntries.get(ENTRY.id).sync_error).toBe('projectNotAssigned');
-  });
-
-  test('does not block the rest of its batch', async () => {
-    const { server } = await refuseEntry(
-      buildCreateChange('timeEntries', buildEntry({ id: 'user1_other' })),
-    );
-
-    expect(server.listDocuments('timeEntries')).toMatchObject([{ id: 'user1_other' }]);
-  });
-
-  test('uploads once the entry is corrected', async () => {
-    const { device, server } = await refuseEntry();
-
-    device.updateEntry(ENTRY.id, { project_id: null });
-    await settleSync();
-
-    expect(server.listDocuments('timeEntries')).toHaveLength(1);
-  });
-
-  test('is no longer reported once the entry is deleted', async () => {
-    const { device } = await refuseEntry();
-
-    device.applyChanges({ type: 'delete', collection: 'timeEntries', id: ENTRY.id });
-    await settleSync();
-
-    expect(device.tables.timeEntries.getIncludingTombstone(ENTRY.id)).toMatchObject({
-      synced_at: expect.any(Number),
-      sync_error: null,
-    });
-  });
-
-  test.each([
-    ['a downgrade', { workspaces: [buildWorkspace({ plan: 'free' })] }],
-    ['a removal', { members: [buildMember({ status: 'removed' })] }],
-  ])('stays pending after %s', async (_name, documents) => {
-    const setup = await createDevice();
-    revokeAccess(setup, documents);
-
-    setup.device.applyChanges(CREATE_ENTRY);
-    await settleSync();
-
-    expect(setup.device.tables.timeEntries.get(ENTRY.id)).toMatchObject(PENDING);
-  });
-
-  test("of a project is replaced by the server's version and reported after a demotion", async () => {
-    const setup = await createDevice({ plan: 'team', role: 'admin', projects: [buildProject()] });
-    revokeAccess(setup, { members: [buildMember({ role: 'member' })] });
-    setup.device.applyChanges(RENAME_PROJECT);
-    await settleSync();
-
-    setup.database.setSnapshotsPaused(false);
-    await settleSync();
-
-    expect(setup.device.tables.projects.get('project1').name).toBe('Website');
-    expect(setup.device.getSyncState().revertedRecords).toMatchObject([
-      { document: { name: 'Shop', sync_error: 'role' } },
-    ]);
-  });
-
-  test('of a new fixed-price project stays on the device after a downgrade to Plus', async () => {
-    const setup = await createDevice({ plan: 'solo_pro' });
-    revokeAccess(setup, { workspaces: [buildWorkspace({ plan: 'solo_plus' })] });
-
-    setup.device.applyChanges(buildCreateChange('projects', buildProject({ billing: 'fixed' })));
-    await settleSync();
-
-    expect(setup.device.tables.projects.get('project1').sync_error).toBe('plan');
-  });
-
-  test('is sent again when the plan changes', async () => {
-    const setup = await createDevice({ plan: 'solo_pro' });
-    revokeAccess(setup, { workspaces: [buildWorkspace({ plan: 'solo_plus' })] });
-    setup.device.applyChanges(buildCreateChange('projects', buildProject({ billing: 'fixed' })));
-    await settleSync();
-    setup.server.shouldRefuseWrite = () => false;
-    setup.database.setSnapshotsPaused(false);
-
-    setup.cloud.pushDocuments({ workspaces: [buildWorkspace({ plan: 'solo_pro' })] });
-    await settleSync();
-
-    expect(setup.server.listDocuments('projects')).toHaveLength(1);
-  });
-});
-
 describe("an edit of a colleague's document", () => {
   function createAdminDevice() {
-    return createDevice({
+    return createSyncedDevice({
       plan: 'team',
       role: 'admin',
       projects: [buildProject({ owner_id: 'user2' })],
