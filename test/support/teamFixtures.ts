@@ -1,7 +1,7 @@
 import type { Member } from '../../src/domain/documents/member';
 import { buildMember, buildWorkspace } from './documents';
 
-export const STUDIO = buildWorkspace({
+const STUDIO = buildWorkspace({
   id: 'studio',
   name: 'Studio',
   owner_id: 'ada',

@@ -46,7 +46,7 @@ function MemberDetails({ member }: { member: Member }) {
 
   return (
     <ScrollBody>
-      <Typography role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+      <Typography role="heading" variant="title" maxFontSizeMultiplier={1.4} selectable>
         {member.invite_email}
       </Typography>
       <View>
