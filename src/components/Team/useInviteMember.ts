@@ -14,7 +14,11 @@ export function useInviteMember(): (fields: InvitationFields) => Promise<string 
   const showToast = useToast();
 
   return async ({ email, role }) => {
-    const result = await sendRequest(INVITE_MEMBER, { workspaceId, email, role });
+    const result = await sendRequest(
+      INVITE_MEMBER,
+      { workspaceId, email, role },
+      { unavailable: t('sentInvitations.sendFailed') },
+    );
     if (result.status === 'failed') return result.message;
     const { status } = result.data;
     const message = t(`sentInvitations.results.${status}`, { email, ...INVITATION_LIMITS });

@@ -67,5 +67,9 @@ export function usePrepareToClose(): (reason: CloseReason) => Promise<boolean> {
     });
   }
 
-  return async (reason) => (await confirmTimerStop(reason)) && finishUploads(reason);
+  return async function prepareToClose(reason): Promise<boolean> {
+    if (!(await confirmTimerStop(reason)) || !(await finishUploads(reason))) return false;
+    // The Continue action of the stop's toast can start another timer meanwhile.
+    return !isTimerRunning() || prepareToClose(reason);
+  };
 }

@@ -17,7 +17,7 @@ export function useSwitchWorkspace(): (membership: LocalMembership) => Promise<v
 
   return async (membership) => {
     if (membership.workspace.id === openWorkspaceId || !(await prepareToClose('switch'))) return;
-    // A user who went elsewhere during the upload may have started a timer or a form since.
+    // A user who went elsewhere during the upload may be filling in a form by now.
     if (!navigation.isFocused()) return;
     if (!(await switchWorkspace(membership)))
       showToast({ message: t('workspaces.switchFailed'), isWarning: true });

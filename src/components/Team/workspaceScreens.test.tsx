@@ -102,6 +102,22 @@ describe('switching', () => {
     expect(app.getOpenName()).toBe('My workspace');
   });
 
+  test('asks again when the timer is continued before the switch', async () => {
+    await goOffline(
+      await renderTeamApp(
+        {},
+        { timeEntries: [buildEntry({ end: null, start: TEST_NOW - 120_000 })] },
+      ),
+    );
+    await selectWorkspace(/^Studio/);
+    await answerPrompt('Stop and switch');
+    await pressButton('Continue');
+
+    await answerPrompt('Switch anyway');
+
+    expect(screen.getByText('Stop your timer?')).toBeOnTheScreen();
+  });
+
   test('warns when an upload does not finish in time', async () => {
     const { services } = await renderTeamApp();
     services.database.transmit = () => false;
