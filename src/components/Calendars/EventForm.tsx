@@ -38,6 +38,8 @@ export function EventForm({ event }: EventFormProps) {
       <TextField
         label={t('externalEvent.title')}
         hint={t('externalEvent.editHint')}
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         value={form.values.title}
         error={form.errors.title}

@@ -6,15 +6,14 @@ import { findConnection, findConnectionFailure } from '../../domain/calendars/co
 import { formatIsoDate } from '../../domain/time/days';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatClockTime, formatDate } from '../../locales/dateFormats';
 import { translator } from '../../locales/translator';
 import type { CalendarConnector } from '../../services/calendars/CalendarConnector';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../UI/Button';
 import { Card } from '../UI/Card';
-import { ListRow } from '../UI/ListRow';
 import { Notice } from '../UI/Notice';
+import { ConnectionRows } from './ConnectionRows';
 import { FailureNotice } from './FailureNotice';
 import { ProviderHeading } from './ProviderHeading';
 import { useConnectionActions } from './useConnectionActions';
@@ -28,7 +27,6 @@ interface ProviderCardProps {
 /** One provider's connection and actions. It is hidden when there is nothing to show or do. */
 export function ProviderCard({ connector, canSync, canDisconnect }: ProviderCardProps) {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const today = useToday();
   const { provider, canConnect } = connector;
   const { hasCredential, isSyncing } = useStore(connector.stateStore);
@@ -40,7 +38,7 @@ export function ProviderCard({ connector, canSync, canDisconnect }: ProviderCard
   const failure = actionFailure ?? syncFailure;
   const isAccessLost = syncFailure === 'unauthorized' || syncFailure === 'accessDenied';
   const isOnOtherDevice = connection && canConnect && hasCredential === false;
-  const isDisabled = !canSync || pendingAction !== null;
+  const isIdle = pendingAction === null;
 
   function getStatusText(): string {
     if (!connection) return t('calendars.notConnected');
@@ -65,40 +63,13 @@ export function ProviderCard({ connector, canSync, canDisconnect }: ProviderCard
             isCompact
             variant={connection ? 'primary' : 'secondary'}
             label={connectLabel}
-            isDisabled={isDisabled}
+            isDisabled={!canSync || !isIdle}
             isLoading={pendingAction === 'connect'}
             onPress={actions.connectProvider}
           />
         )}
         {connection && (
-          <View style={styles.rows}>
-            {hasCredential && connection.status !== 'reauth' && (
-              <>
-                <ListRow
-                  icon="list-outline"
-                  title={t('calendars.choose')}
-                  value={String(connection.calendar_ids.length)}
-                  isDisabled={isDisabled}
-                  onPress={() => navigation.navigate('CalendarSelection', { provider })}
-                />
-                <ListRow
-                  icon="sync-outline"
-                  title={t('calendars.syncNow')}
-                  trailing={null}
-                  isDisabled={isDisabled || isSyncing}
-                  onPress={actions.syncProvider}
-                />
-              </>
-            )}
-            <ListRow
-              icon="unlink-outline"
-              title={t('calendars.disconnect')}
-              trailing={null}
-              isDestructive
-              isDisabled={!canDisconnect || pendingAction !== null}
-              onPress={actions.disconnectProvider}
-            />
-          </View>
+          <ConnectionRows connection={connection} hasAccess={hasCredential === true && connection.status !== 'reauth'} canSync={canSync && isIdle && !isSyncing} canDisconnect={canDisconnect && isIdle} onSync={actions.syncProvider} onDisconnect={actions.disconnectProvider} />
         )}
       </Card>
     </View>
@@ -116,6 +87,4 @@ function formatLastSync(timestamp: number | null, today: string): string {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   cardWithRows: { paddingBottom: 0 },
-  // The card clips the last row's divider.
-  rows: { marginBottom: -1 },
 });

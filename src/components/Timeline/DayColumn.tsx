@@ -1,9 +1,13 @@
-import { memo, useEffect } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 
+import { layoutEvents } from '../../domain/calendars/layoutEvents';
+import { getDayRange } from '../../domain/time/days';
 import type { TimeRange } from '../../domain/time/ranges';
 import { listGaps } from '../../domain/timeline/gaps';
 import { layoutDayBlocks } from '../../domain/timeline/layoutBlocks';
 import { useTheme } from '../../theme/useTheme';
+import { ExternalEventBlock } from '../Calendars/ExternalEventBlock';
+import { useUntrackedEvents } from '../Calendars/useUntrackedEvents';
 import { getBlockAppearance } from './blockText';
 import { EntryBlock, type EntryBlockProps } from './EntryBlock';
 import { GapLabel } from './GapLabel';
@@ -21,6 +25,7 @@ interface DayColumnProps {
   dragValues: DragValues;
   onBlockAction: EntryBlockProps['onAction'];
   onFillGap: (range: TimeRange) => void;
+  onOpenEvent: (eventId: string) => void;
 }
 
 /** One day's blocks and gaps. It alone subscribes to the entries, so an edit renders little else. */
@@ -31,9 +36,12 @@ export const DayColumn = memo(function DayColumn({
   dragValues,
   onBlockAction,
   onFillGap,
+  onOpenEvent,
 }: DayColumnProps) {
   const { scheme } = useTheme();
-  const { day, blocks, projects, lineDurationMs } = useDayBlocks(date, layoutDayBlocks);
+  const events = useUntrackedEvents(getDayRange(date));
+  const { day, blocks: entryBlocks, projects, lineDurationMs } = useDayBlocks(date, layoutDayBlocks, events);
+  const { blocks, eventBlocks } = useMemo(() => layoutEvents(entryBlocks, events, day, lineDurationMs), [entryBlocks, events, day, lineDurationMs]);
   const selectedBlock = isCurrent && blocks.find((block) => block.id === selectedId);
 
   useEffect(() => {
@@ -47,8 +55,11 @@ export const DayColumn = memo(function DayColumn({
 
   return (
     <>
-      {listGaps(blocks, lineDurationMs).map((gap) => (
+      {listGaps(blocks, lineDurationMs, eventBlocks).map((gap) => (
         <GapLabel key={gap.end} {...gap} day={day} onFill={onFillGap} />
+      ))}
+      {eventBlocks.map((block) => (
+        <ExternalEventBlock key={block.id} {...block} day={day} project={projects.get(block.event.project_id ?? '')} onOpen={onOpenEvent} />
       ))}
       {blocks.map((block) => {
         const BlockView = block.isRunning ? RunningBlock : EntryBlock;

@@ -1,5 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { listUntrackedEvents } from '../../domain/calendars/eventChanges';
+import { layoutEvents, type EventBlock } from '../../domain/calendars/layoutEvents';
 import type { TimeEntry } from '../../domain/documents/timeEntry';
 import { getItemFrame, type GridPoint } from '../../domain/drag/geometry';
 import { findItemAt, findItemNear } from '../../domain/drag/hitTesting';
@@ -11,6 +13,7 @@ import { useAppStoreApi } from '../../hooks/useAppStore';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { translator } from '../../locales/translator';
 import { selectOwnEntries } from '../../store/selectors';
+import { CalendarRefreshControl } from '../Calendars/CalendarRefreshControl';
 import { BLOCK_ADJUSTMENTS, SELECT_ACTION } from './blockActions';
 import { DayColumn } from './DayColumn';
 import { DragLabel } from './DragLabel';
@@ -47,6 +50,17 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
     navigation.navigate('EntryEditor', { entryId });
   }
 
+  function openEvent(eventId: string) {
+    onSelect(null);
+    navigation.navigate('ExternalEvent', { eventId });
+  }
+
+  function openItem(item: Block | EventBlock | Gap) {
+    if ('entry' in item) openEditor(item.id);
+    else if ('event' in item) openEvent(item.id);
+    else void fillGap(item);
+  }
+
   function handleRelease({ mode, entryId, range, hasMoved, isLongPress }: DragResult) {
     if (mode === 'create' || entryId === null) {
       onSelect(null);
@@ -59,19 +73,19 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
 
   function findTapTarget(point: GridPoint): TapTarget {
     const metrics = getColumnMetrics(day.start, viewport.pixelsPerHour.get(), viewport.width.get());
-    const entries = selectOwnEntries(store.getState(), day);
-    const blocks = layoutDayBlocks(entries, day, { now: Date.now(), lineDurationMs });
+    const state = store.getState();
+    const { blocks, eventBlocks } = layoutEvents(
+      layoutDayBlocks(selectOwnEntries(state, day), day, { now: Date.now(), lineDurationMs }),
+      listUntrackedEvents(state.tables, day),
+      day,
+      lineDurationMs,
+    );
     // While a block is selected, a tap on a gap only ends the selection.
-    const gaps = selectedId === null ? listGaps(blocks, lineDurationMs) : [];
-    const item =
-      findItemAt(blocks, point, metrics) ??
-      findItemNear<Block | Gap>([...blocks, ...gaps], point, metrics);
+    const gaps = selectedId === null ? listGaps(blocks, lineDurationMs, eventBlocks) : [];
+    const allBlocks = [...blocks, ...eventBlocks];
+    const item = findItemAt(allBlocks, point, metrics) ?? findItemNear([...allBlocks, ...gaps], point, metrics);
     if (!item) return { frame: null, onPress: () => onSelect(null) };
-    const block = blocks.find((candidate) => candidate === item);
-    return {
-      frame: getItemFrame(item, metrics),
-      onPress: () => (block ? openEditor(block.id) : void fillGap(item)),
-    };
+    return { frame: getItemFrame(item, metrics), onPress: () => openItem(item) };
   }
 
   const handleBlockAction = useStableCallback((entry: TimeEntry, actionName: string) => {
@@ -87,6 +101,7 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
     }
   });
   const handleFillGap = useStableCallback(fillGap);
+  const handleOpenEvent = useStableCallback(openEvent);
   const { dragValues, dragGestures } = useDragGestures(viewport, handleRelease);
 
   return (
@@ -94,7 +109,7 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
       <TimelineGrid
         viewport={viewport}
         page={page}
-        dragGestures={dragGestures}
+        dragGestures={dragGestures} refreshControl={<CalendarRefreshControl />}
         findTapTarget={findTapTarget}
         onSwipe={onSwipe}
         renderPage={({ firstDate }, isCurrent) => (
@@ -104,7 +119,7 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
             selectedId={selectedId}
             dragValues={dragValues}
             onBlockAction={handleBlockAction}
-            onFillGap={handleFillGap}
+            onFillGap={handleFillGap} onOpenEvent={handleOpenEvent}
           />
         )}
       >

@@ -9,6 +9,7 @@ import { useClockValue } from '../../hooks/useClock';
 import { useOwnEntries } from '../../hooks/useOwnEntries';
 import { RADII, SHADOWS, SPACING } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
+import { useUntrackedEvents } from '../Calendars/useUntrackedEvents';
 import { Icon } from '../UI/Icon';
 import { LoadingPlaceholder } from '../UI/LoadingPlaceholder';
 import { Typography } from '../UI/Typography';
@@ -22,11 +23,12 @@ interface EmptyDayHintProps {
 /** The loading and empty states. They float over the grid and let every touch through. */
 export function EmptyDayHint({ day, isDragging }: EmptyDayHintProps) {
   const { entries, isLoaded } = useOwnEntries(day);
+  const hasEvents = useUntrackedEvents(day).length > 0;
   // The entries of a future day include a timer that has not reached it yet.
   const isEmpty = useClockValue(MS_PER_MINUTE, (now) =>
     entries.every((entry) => getEntryRange(entry, now).end < day.start),
   );
-  return isEmpty ? <HintCard isLoaded={isLoaded} isDragging={isDragging} /> : null;
+  return isEmpty && !hasEvents ? <HintCard isLoaded={isLoaded} isDragging={isDragging} /> : null;
 }
 
 interface HintCardProps {

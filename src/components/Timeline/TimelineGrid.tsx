@@ -1,5 +1,5 @@
 import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
-import { StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import { GestureDetector, type GestureType } from 'react-native-gesture-handler';
 import Animated, { useAnimatedScrollHandler, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -25,6 +25,7 @@ interface TimelineGridProps {
   onSwipe: (dayCount: number) => void;
   findTapTarget: (point: GridPoint) => TapTarget | null;
   dragGestures?: readonly GestureType[];
+  refreshControl?: ScrollViewProps['refreshControl'];
   /** Drawn over the pages, in the coordinates of the scrolled content. */
   children?: ReactNode;
 }
@@ -80,6 +81,7 @@ export function TimelineGrid(props: TimelineGridProps) {
       ref={scrollView}
       testID="timeline-scroll-view"
       showsVerticalScrollIndicator={false}
+      refreshControl={props.refreshControl}
       onScroll={handleScroll}
       onLayout={(event: LayoutChangeEvent) => height.set(event.nativeEvent.layout.height)}
       onContentSizeChange={handleContentSizeChange}

@@ -6,24 +6,38 @@ import type { TimeRange } from '../time/ranges';
 /** A label may be a little taller than its gap, because a line has space around its letters. */
 const MIN_GAP_LINE_COUNT = 0.6;
 
-/** Untracked time between two entries. Its display range is the space between their blocks. */
+/** Untracked time between two entries. Its display range is free space between their blocks. */
 export interface Gap extends GridItem, TimeRange {}
 
+/** Returns the longest part of `range` that none of `items`, which are ordered by start, covers. */
+function getLongestFreeRange(range: TimeRange, items: readonly GridItem[]): TimeRange {
+  const freeRanges: TimeRange[] = [];
+  let { start } = range;
+  for (const item of items.filter(({ displayStart }) => displayStart < range.end)) {
+    freeRanges.push({ start, end: item.displayStart });
+    start = Math.max(start, item.displayEnd);
+  }
+  return freeRanges.reduce(
+    (longest, free) => (free.end - free.start > longest.end - longest.start ? free : longest),
+    { start, end: range.end },
+  );
+}
+
 /** Returns the gaps between `blocks`, which are ordered by start, that have room for a label. */
-export function listGaps(blocks: readonly DraggableBlock[], lineDurationMs: number): Gap[] {
+export function listGaps(blocks: readonly DraggableBlock[], lineDurationMs: number, eventBlocks: readonly GridItem[] = []): Gap[] {
   const gaps: Gap[] = [];
   let start = -Infinity;
   let displayStart = -Infinity;
   for (const [index, block] of blocks.entries()) {
     const isLongEnough = block.start - start >= MIN_ENTRY_DURATION_MS;
-    const hasRoom = block.displayStart - displayStart >= lineDurationMs * MIN_GAP_LINE_COUNT;
+    const free = getLongestFreeRange({ start: displayStart, end: block.displayStart }, eventBlocks);
+    const hasRoom = free.end - free.start >= lineDurationMs * MIN_GAP_LINE_COUNT;
     if (index > 0 && isLongEnough && hasRoom) {
-      const displayEnd = block.displayStart;
       gaps.push({
         start,
         end: block.start,
-        displayStart,
-        displayEnd,
+        displayStart: free.start,
+        displayEnd: free.end,
         columnIndex: 0,
         columnCount: 1,
       });

@@ -39,6 +39,12 @@ function listSegments(entries: readonly TimeEntry[], day: TimeRange, now: number
   );
 }
 
+/** Extends `range` to at least one line of text, inside a column that ends at `columnEnd`. */
+export function getDisplayRange(range: TimeRange, columnEnd: number, lineDurationMs: number): TimeRange {
+  const start = Math.min(range.start, columnEnd - lineDurationMs);
+  return { start, end: Math.max(range.end, start + lineDurationMs) };
+}
+
 /** Lays out `segments` in a column that ends at `columnEnd`, after extending the short ones. */
 function buildBlocks(
   segments: readonly EntrySegment[],
@@ -48,9 +54,7 @@ function buildBlocks(
 ): Block[] {
   const displayed = new Map<string, EntrySegment>();
   for (const segment of segments) {
-    const start = Math.min(segment.start, columnEnd - lineDurationMs);
-    const end = Math.max(segment.end, start + lineDurationMs);
-    displayed.set(segment.id, { ...segment, start, end });
+    displayed.set(segment.id, { ...segment, ...getDisplayRange(segment, columnEnd, lineDurationMs) });
   }
 
   return layoutEntries([...displayed.values()]).flatMap((position) => {
@@ -109,10 +113,11 @@ export function layoutClockBlocks(
 
 /**
  * Returns a substitute for `now` that gives the same columns and overlap flags, but changes only
- * when a running timer reaches `day` or another entry. The clock's tick then causes no new layout.
+ * when a running timer reaches `day` or another of `items`, which are entries and events. The
+ * clock's tick then causes no new layout.
  */
-export function getLayoutTime(entries: readonly TimeEntry[], day: TimeRange, now: number): number {
-  if (now <= day.start || entries.every((entry) => entry.end !== null)) return day.start;
-  const reachedStarts = entries.map((entry) => entry.start).filter((start) => start < now);
+export function getLayoutTime(items: readonly Pick<TimeEntry, 'start' | 'end'>[], day: TimeRange, now: number): number {
+  if (now <= day.start || items.every((item) => item.end !== null)) return day.start;
+  const reachedStarts = items.map((item) => item.start).filter((start) => start < now);
   return Math.max(day.start, ...reachedStarts) + 1;
 }
