@@ -15,7 +15,7 @@ import { FloatingButton } from '../UI/FloatingButton';
 import { Icon } from '../UI/Icon';
 import { Typography } from '../UI/Typography';
 
-const BAR_COUNT = 22;
+const VISIBLE_SAMPLE_COUNT = 22;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 40;
 
@@ -30,7 +30,7 @@ export function RecordingCapsule({ onFinish }: RecordingCapsuleProps) {
   const recordClip = useRecordClip();
   const isMotionReduced = useReducedMotion();
   const controllerRef = useRef<AbortController>(null);
-  const [levels, setLevels] = useState(() => new Array<number>(BAR_COUNT).fill(0));
+  const [levels, setLevels] = useState(() => new Array<number>(VISIBLE_SAMPLE_COUNT).fill(0));
   const [elapsedMs, setElapsedMs] = useState(0);
   const seconds = Math.ceil((MAX_RECORDING_DURATION_MS - elapsedMs) / MS_PER_SECOND);
 
