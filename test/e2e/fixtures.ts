@@ -50,7 +50,11 @@ export const test = baseTest.extend<Fixtures>({
 
   emptyEmulators: [
     async ({ request }, provide) => {
-      for (const url of EMULATOR_DATA_URLS) await request.delete(url, { failOnStatusCode: true });
+      // Firestore answers 409 while a transaction of the previous test still holds a lock.
+      for (const url of EMULATOR_DATA_URLS)
+        await expect(() => request.delete(url, { failOnStatusCode: true })).toPass({
+          timeout: 70_000,
+        });
       await provide();
     },
     { auto: true },
