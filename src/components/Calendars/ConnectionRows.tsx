@@ -16,7 +16,14 @@ interface ConnectionRowsProps {
 }
 
 /** The actions at the bottom of a connected provider's card. */
-export function ConnectionRows({ connection, hasAccess, canSync, canDisconnect, onSync, onDisconnect }: ConnectionRowsProps) {
+export function ConnectionRows({
+  connection,
+  hasAccess,
+  canSync,
+  canDisconnect,
+  onSync,
+  onDisconnect,
+}: ConnectionRowsProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { provider } = connection;
@@ -31,7 +38,13 @@ export function ConnectionRows({ connection, hasAccess, canSync, canDisconnect, 
             isDisabled={!canSync}
             onPress={() => navigation.navigate('CalendarSelection', { provider })}
           />
-          <ListRow icon="sync-outline" title={t('calendars.syncNow')} trailing={null} isDisabled={!canSync} onPress={onSync} />
+          <ListRow
+            icon="sync-outline"
+            title={t('calendars.syncNow')}
+            trailing={null}
+            isDisabled={!canSync}
+            onPress={onSync}
+          />
         </>
       )}
       <ListRow

@@ -54,7 +54,11 @@ export const ExternalEventBlock = memo(function ExternalEventBlock(block: Extern
           {getEventTitle(event)}
         </Text>
         {lineCount > 1 && (
-          <Text numberOfLines={1} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={[blockStyles.detail, textColor]}>
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={[blockStyles.detail, textColor]}
+          >
             {details}
           </Text>
         )}

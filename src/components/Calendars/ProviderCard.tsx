@@ -69,7 +69,14 @@ export function ProviderCard({ connector, canSync, canDisconnect }: ProviderCard
           />
         )}
         {connection && (
-          <ConnectionRows connection={connection} hasAccess={hasCredential === true && connection.status !== 'reauth'} canSync={canSync && isIdle && !isSyncing} canDisconnect={canDisconnect && isIdle} onSync={actions.syncProvider} onDisconnect={actions.disconnectProvider} />
+          <ConnectionRows
+            connection={connection}
+            hasAccess={hasCredential === true && connection.status !== 'reauth'}
+            canSync={canSync && isIdle && !isSyncing}
+            canDisconnect={canDisconnect && isIdle}
+            onSync={actions.syncProvider}
+            onDisconnect={actions.disconnectProvider}
+          />
         )}
       </Card>
     </View>

@@ -3,9 +3,21 @@ import { RefreshControl } from 'react-native';
 
 import { buildEvent } from '../../../test/support/calendarDocuments';
 import { buildEntry, buildProject, parseTime } from '../../../test/support/documents';
-import { advanceTime, navigateTo, pressButton, pressControl, typeText } from '../../../test/support/renderApp';
+import {
+  advanceTime,
+  navigateTo,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../../../test/support/renderApp';
 import { renderConnectedApp } from '../../../test/support/renderConnectedApp';
-import { dragAfterLongPress, getGridPoint, listEntryTimes, performAccessibilityAction, tapGrid } from '../../../test/support/timelineGestures';
+import {
+  dragAfterLongPress,
+  getGridPoint,
+  listEntryTimes,
+  performAccessibilityAction,
+  tapGrid,
+} from '../../../test/support/timelineGestures';
 import { parseRange } from '../../../test/support/timeRanges';
 
 const EVENT_LABEL = 'Calendar event, Design review, 14:00 to 15:00';
@@ -104,7 +116,12 @@ describe('actions while offline', () => {
     await pressButton('Track this');
 
     expect(tables.timeEntries.list()).toMatchObject([
-      { ...parseRange('14:00', '15:00'), description: 'Design review', source: 'calendar', external_event_id: 'event1' },
+      {
+        ...parseRange('14:00', '15:00'),
+        description: 'Design review',
+        source: 'calendar',
+        external_event_id: 'event1',
+      },
     ]);
     expect(tables.externalEvents.get('event1').locked).toBe(true);
   });
@@ -134,7 +151,10 @@ describe('actions while offline', () => {
 
     await pressButton('Track this');
 
-    expect(tables.timeEntries.get('user1_event1')).toMatchObject({ project_id: 'project1', billable: false });
+    expect(tables.timeEntries.get('user1_event1')).toMatchObject({
+      project_id: 'project1',
+      billable: false,
+    });
   });
 
   test('assigning a project locks the event', async () => {

@@ -40,8 +40,16 @@ export const DayColumn = memo(function DayColumn({
 }: DayColumnProps) {
   const { scheme } = useTheme();
   const events = useUntrackedEvents(getDayRange(date));
-  const { day, blocks: entryBlocks, projects, lineDurationMs } = useDayBlocks(date, layoutDayBlocks, events);
-  const { blocks, eventBlocks } = useMemo(() => layoutEvents(entryBlocks, events, day, lineDurationMs), [entryBlocks, events, day, lineDurationMs]);
+  const {
+    day,
+    blocks: entryBlocks,
+    projects,
+    lineDurationMs,
+  } = useDayBlocks(date, layoutDayBlocks, events);
+  const { blocks, eventBlocks } = useMemo(
+    () => layoutEvents(entryBlocks, events, day, lineDurationMs),
+    [entryBlocks, events, day, lineDurationMs],
+  );
   const selectedBlock = isCurrent && blocks.find((block) => block.id === selectedId);
 
   useEffect(() => {
@@ -59,7 +67,13 @@ export const DayColumn = memo(function DayColumn({
         <GapLabel key={gap.end} {...gap} day={day} onFill={onFillGap} />
       ))}
       {eventBlocks.map((block) => (
-        <ExternalEventBlock key={block.id} {...block} day={day} project={projects.get(block.event.project_id ?? '')} onOpen={onOpenEvent} />
+        <ExternalEventBlock
+          key={block.id}
+          {...block}
+          day={day}
+          project={projects.get(block.event.project_id ?? '')}
+          onOpen={onOpenEvent}
+        />
       ))}
       {blocks.map((block) => {
         const BlockView = block.isRunning ? RunningBlock : EntryBlock;

@@ -83,7 +83,9 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
     // While a block is selected, a tap on a gap only ends the selection.
     const gaps = selectedId === null ? listGaps(blocks, lineDurationMs, eventBlocks) : [];
     const allBlocks = [...blocks, ...eventBlocks];
-    const item = findItemAt(allBlocks, point, metrics) ?? findItemNear([...allBlocks, ...gaps], point, metrics);
+    const item =
+      findItemAt(allBlocks, point, metrics) ??
+      findItemNear([...allBlocks, ...gaps], point, metrics);
     if (!item) return { frame: null, onPress: () => onSelect(null) };
     return { frame: getItemFrame(item, metrics), onPress: () => openItem(item) };
   }
@@ -109,7 +111,8 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
       <TimelineGrid
         viewport={viewport}
         page={page}
-        dragGestures={dragGestures} refreshControl={<CalendarRefreshControl />}
+        dragGestures={dragGestures}
+        refreshControl={<CalendarRefreshControl />}
         findTapTarget={findTapTarget}
         onSwipe={onSwipe}
         renderPage={({ firstDate }, isCurrent) => (
@@ -119,7 +122,8 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
             selectedId={selectedId}
             dragValues={dragValues}
             onBlockAction={handleBlockAction}
-            onFillGap={handleFillGap} onOpenEvent={handleOpenEvent}
+            onFillGap={handleFillGap}
+            onOpenEvent={handleOpenEvent}
           />
         )}
       >

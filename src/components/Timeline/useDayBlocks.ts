@@ -13,12 +13,18 @@ import { useLineDurationMs } from './zoomPreference';
  * Returns the user's blocks on `date` under `layoutBlocks`, and what drawing them needs. A running
  * timer is laid out again when it reaches one of `events`.
  */
-export function useDayBlocks(date: string, layoutBlocks: typeof layoutDayBlocks, events: readonly TimeRange[] = []) {
+export function useDayBlocks(
+  date: string,
+  layoutBlocks: typeof layoutDayBlocks,
+  events: readonly TimeRange[] = [],
+) {
   const day = useMemo(() => getDayRange(date), [date]);
   const { entries } = useOwnEntries(day);
   const projects = useAppStore((state) => state.tables.projects.toMap());
   const lineDurationMs = useLineDurationMs();
-  const now = useClockValue(MS_PER_MINUTE, (time) => getLayoutTime([...entries, ...events], day, time));
+  const now = useClockValue(MS_PER_MINUTE, (time) =>
+    getLayoutTime([...entries, ...events], day, time),
+  );
   const blocks = useMemo(
     () => layoutBlocks(entries, day, { now, lineDurationMs }),
     [layoutBlocks, entries, day, now, lineDurationMs],

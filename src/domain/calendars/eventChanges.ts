@@ -15,7 +15,7 @@ function getTrackedEntryId(event: ExternalEvent): string {
   return getEntryId(event.user_id, event.id);
 }
 
-export function isEventTracked(tables: DocumentTables, event: ExternalEvent): boolean {
+function isEventTracked(tables: DocumentTables, event: ExternalEvent): boolean {
   return tables.timeEntries.get(getTrackedEntryId(event)) !== undefined;
 }
 

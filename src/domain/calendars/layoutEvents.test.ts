@@ -43,9 +43,14 @@ test('layoutEvents draws an event of two minutes one line high', () => {
 });
 
 test("layoutEvents draws only the day's part of an overnight event", () => {
-  const { eventBlocks } = layoutDay([], [{ start: parseTime('22:00', '2027-01-12'), end: parseTime('02:00') }]);
+  const { eventBlocks } = layoutDay(
+    [],
+    [{ start: parseTime('22:00', '2027-01-12'), end: parseTime('02:00') }],
+  );
 
-  expect(eventBlocks).toMatchObject([{ displayStart: parseTime('00:00'), displayEnd: parseTime('02:00') }]);
+  expect(eventBlocks).toMatchObject([
+    { displayStart: parseTime('00:00'), displayEnd: parseTime('02:00') },
+  ]);
 });
 
 test('listGaps keeps the times of a gap and labels its longest part without an event', () => {
@@ -53,6 +58,10 @@ test('listGaps keeps the times of a gap and labels its longest part without an e
   const { blocks, eventBlocks } = layoutDay(entryRanges, [parseRange('10:30', '12:00')]);
 
   expect(listGaps(blocks, LINE_DURATION_MS, eventBlocks)).toMatchObject([
-    { ...parseRange('10:00', '13:00'), displayStart: parseTime('12:00'), displayEnd: parseTime('13:00') },
+    {
+      ...parseRange('10:00', '13:00'),
+      displayStart: parseTime('12:00'),
+      displayEnd: parseTime('13:00'),
+    },
   ]);
 });

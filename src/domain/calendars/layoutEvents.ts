@@ -11,7 +11,11 @@ export interface EventBlock extends GridItem {
   lineCount: number;
 }
 
-function buildEventBlocks(events: readonly ExternalEvent[], day: TimeRange, lineDurationMs: number): EventBlock[] {
+function buildEventBlocks(
+  events: readonly ExternalEvent[],
+  day: TimeRange,
+  lineDurationMs: number,
+): EventBlock[] {
   const segments = events.flatMap((event) => {
     const segment = intersectRanges(event, day);
     if (!segment) return [];

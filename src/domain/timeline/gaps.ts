@@ -24,7 +24,11 @@ function getLongestFreeRange(range: TimeRange, items: readonly GridItem[]): Time
 }
 
 /** Returns the gaps between `blocks`, which are ordered by start, that have room for a label. */
-export function listGaps(blocks: readonly DraggableBlock[], lineDurationMs: number, eventBlocks: readonly GridItem[] = []): Gap[] {
+export function listGaps(
+  blocks: readonly DraggableBlock[],
+  lineDurationMs: number,
+  eventBlocks: readonly GridItem[] = [],
+): Gap[] {
   const gaps: Gap[] = [];
   let start = -Infinity;
   let displayStart = -Infinity;

@@ -40,7 +40,11 @@ function listSegments(entries: readonly TimeEntry[], day: TimeRange, now: number
 }
 
 /** Extends `range` to at least one line of text, inside a column that ends at `columnEnd`. */
-export function getDisplayRange(range: TimeRange, columnEnd: number, lineDurationMs: number): TimeRange {
+export function getDisplayRange(
+  range: TimeRange,
+  columnEnd: number,
+  lineDurationMs: number,
+): TimeRange {
   const start = Math.min(range.start, columnEnd - lineDurationMs);
   return { start, end: Math.max(range.end, start + lineDurationMs) };
 }
@@ -54,7 +58,10 @@ function buildBlocks(
 ): Block[] {
   const displayed = new Map<string, EntrySegment>();
   for (const segment of segments) {
-    displayed.set(segment.id, { ...segment, ...getDisplayRange(segment, columnEnd, lineDurationMs) });
+    displayed.set(segment.id, {
+      ...segment,
+      ...getDisplayRange(segment, columnEnd, lineDurationMs),
+    });
   }
 
   return layoutEntries([...displayed.values()]).flatMap((position) => {
@@ -116,7 +123,11 @@ export function layoutClockBlocks(
  * when a running timer reaches `day` or another of `items`, which are entries and events. The
  * clock's tick then causes no new layout.
  */
-export function getLayoutTime(items: readonly Pick<TimeEntry, 'start' | 'end'>[], day: TimeRange, now: number): number {
+export function getLayoutTime(
+  items: readonly Pick<TimeEntry, 'start' | 'end'>[],
+  day: TimeRange,
+  now: number,
+): number {
   if (now <= day.start || items.every((item) => item.end !== null)) return day.start;
   const reachedStarts = items.map((item) => item.start).filter((start) => start < now);
   return Math.max(day.start, ...reachedStarts) + 1;
