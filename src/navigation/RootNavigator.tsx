@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useSession } from '../hooks/useSession';
 import { translator } from '../locales/translator';
 import { BackgroundTasks } from './BackgroundTasks';
-import { SIGNED_IN_LINKING } from './linking/linkingOptions';
+import { MAIN_ROUTE, SIGNED_IN_LINKING } from './linking/linkingOptions';
 import { usePageTitle } from './linking/usePageTitle';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';
@@ -38,7 +38,7 @@ export function RootNavigator() {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      initialState={isUrlStale ? { routes: [{ name: 'Main' }] } : undefined}
+      initialState={isUrlStale ? { routes: [MAIN_ROUTE] } : undefined}
       linking={SIGNED_IN_LINKING}
       documentTitle={pageTitle}
     >

@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 
+import { translator } from '../locales/translator';
 import { TEXT_STYLES } from '../theme/tokens';
 import type { RootRoutes } from '../types/routes';
 
@@ -12,6 +13,8 @@ export const RootStack = createNativeStackNavigator<RootRoutes>();
 export const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
+  // Not drawn, but a screen reader would otherwise announce the previous route's name.
+  headerBackTitle: translator.t('browser.back'),
   headerTitleStyle: {
     fontFamily: TEXT_STYLES.title.fontFamily,
     fontSize: TEXT_STYLES.subtitle.fontSize,

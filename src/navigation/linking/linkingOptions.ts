@@ -6,12 +6,19 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import type { SignedOutRoutes } from '../../types/accountRoutes';
 import type { RootRoutes } from '../../types/routes';
 import { SIGNED_OUT_PATHS, STACK_PATHS, TAB_PATHS } from './routePaths';
 
 type RouteState = Parameters<typeof getPathFromState>[0];
+
+/**
+ * In a browser, Back can reset the whole state, and the fixed key keeps the background tasks mounted.
+ * On a phone a key would make a link close the open screens.
+ */
+export const MAIN_ROUTE = { name: 'Main', key: Platform.OS === 'web' ? 'Main' : undefined };
 
 const SIGNED_IN_CONFIG: NonNullable<LinkingOptions<RootRoutes>['config']> = {
   initialRouteName: 'Main',
@@ -37,14 +44,12 @@ function normalizeQuery(path: string): string {
 /** Returns the state for `path`. A pushed screen gets its own tab under it, for going back. */
 function parsePath(path: string): PartialState<NavigationState> | undefined {
   const state = getStateFromPath(normalizeQuery(path), SIGNED_IN_CONFIG);
-  const pushedRoute = state?.routes[1];
+  if (!state) return undefined;
+  const [mainRoute, ...pushedRoutes] = state.routes;
   const firstSegment = path.split('/').find(Boolean);
   const tabName = Object.entries(TAB_PATHS).find(([, tabPath]) => tabPath === firstSegment)?.[0];
-  if (!pushedRoute || !tabName) return state;
-  return {
-    index: 1,
-    routes: [{ name: 'Main', state: { routes: [{ name: tabName }] } }, pushedRoute],
-  };
+  const tabState = mainRoute?.state ?? { routes: [{ name: tabName ?? 'Timeline' }] };
+  return { ...state, routes: [{ ...MAIN_ROUTE, state: tabState }, ...pushedRoutes] };
 }
 
 /** Returns the path of the top screen. Sheets are left out: their params can hold users' text. */
