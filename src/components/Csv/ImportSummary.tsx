@@ -14,7 +14,9 @@ interface ImportSummaryProps {
 
 export function ImportSummary({ plan }: ImportSummaryProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'csvImport.preview' });
-  const { rows, newItems, skippedRows, existingCount } = plan;
+  const { rows, newItems, skippedRows, existingCount, ratedProjectCount } = plan;
+  const unratedProjectCount =
+    newItems.filter((item) => item.kind === 'project').length - ratedProjectCount;
   const { workMs, dateRange } = summarizeRows(rows);
   return (
     <>
@@ -38,7 +40,9 @@ export function ImportSummary({ plan }: ImportSummaryProps) {
       {existingCount > 0 && <Notice message={t('existing', { count: existingCount })} />}
       {rows.some((row) => !row.hasClockTimes) && <Notice message={t('untimed')} />}
       {newItems.some((item) => item.isArchived) && <Notice message={t('overLimit')} />}
-      {newItems.length > 0 && <Notice message={t('rates')} />}
+      {ratedProjectCount > 0 && <Notice message={t('rated', { count: ratedProjectCount })} />}
+      {unratedProjectCount > 0 && <Notice message={t('unrated', { count: unratedProjectCount })} />}
+      {newItems.some((item) => item.kind === 'client') && <Notice message={t('billedDates')} />}
     </>
   );
 }

@@ -8,7 +8,9 @@ import { FREE_LIMITS, hasFeature } from '../plans/entitlements';
 import { findClientByName, findProjectByName, getNameKey } from '../projects/findByName';
 import { buildProjectCreation } from '../projects/projectChanges';
 import type { DocumentTables } from '../tables/documentTables';
+import { buildTodoCreation } from '../todos/todoChanges';
 import type { EntryCsvRow } from './csvRows';
+import { getOrCreate } from './getOrCreate';
 
 export interface ImportContext {
   workspace: Workspace;
@@ -25,14 +27,6 @@ export interface NewCatalogItem {
   name: string;
   /** True when the item is beyond the Free limits. */
   isArchived: boolean;
-}
-
-function getOrCreate<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
-  const existingValue = map.get(key);
-  if (existingValue !== undefined) return existingValue;
-  const value = create();
-  map.set(key, value);
-  return value;
 }
 
 function getProjectKey({ clientName, projectName }: EntryCsvRow): string {
@@ -130,20 +124,9 @@ export class ImportCatalog {
 
   private addTodo(row: EntryCsvRow, projectId: string): string {
     const id = this.context.createId();
-    this.changes.push({
-      type: 'create',
-      collection: 'todos',
-      id,
-      fields: {
-        project_id: projectId,
-        title: row.taskName,
-        // Past work does not belong in the list of open todos.
-        status: 'done',
-        estimate_min: null,
-        source: 'manual',
-        created_at: row.start,
-      },
-    });
+    const fields = { project_id: projectId, title: row.taskName, created_at: row.start };
+    // Past work does not belong in the list of open todos.
+    this.changes.push(buildTodoCreation(id, { ...fields, status: 'done' }));
     return id;
   }
 }

@@ -1,25 +1,30 @@
 import type { Change, ChangeResult } from '../changes/change';
+import { getRateId } from '../documents/rate';
 import type { DocumentTables } from '../tables/documentTables';
 import { splitIntoBatches, type IncrementalTask } from './incrementalTask';
 
 /** The part of the store that an import writes through. */
 interface ImportTarget {
+  workspace: { id: string };
   tables: DocumentTables;
   applyChanges(changes: readonly Change[]): ChangeResult;
 }
 
-/** Children before parents. */
-const CATALOG_COLLECTIONS = ['todos', 'projects', 'clients'] as const;
+/** Each after the collections that keep its documents in use. */
+const CATALOG_COLLECTIONS = ['todos', 'projects', 'rates', 'clients'] as const;
 
 function listReferencedIds(
   collection: (typeof CATALOG_COLLECTIONS)[number],
-  { timeEntries, todos, projects }: DocumentTables,
+  { workspace, tables }: ImportTarget,
 ): (string | null)[] {
+  const { timeEntries, todos, projects } = tables;
   switch (collection) {
     case 'todos':
       return timeEntries.list().map((entry) => entry.task_id);
     case 'projects':
       return [...timeEntries.list(), ...todos.list()].map((document) => document.project_id);
+    case 'rates':
+      return projects.list().map((project) => getRateId(workspace.id, project.id));
     case 'clients':
       return projects.list().map((project) => project.client_id);
   }
@@ -54,7 +59,7 @@ export function* revertImport(
   if (!isComplete) return false;
 
   for (const collection of CATALOG_COLLECTIONS) {
-    const referencedIds = new Set(listReferencedIds(collection, target.tables));
+    const referencedIds = new Set(listReferencedIds(collection, target));
     const deletions = inverse.filter(
       (change) => change.collection === collection && !referencedIds.has(change.id),
     );

@@ -13,6 +13,8 @@ const COLUMN_ALIASES = {
   task: ['task', 'activity'],
   billable: ['billable'],
   isBreak: ['is break'],
+  hourlyRate: ['hourly rate'],
+  currency: ['currency'],
   email: ['email'],
   user: ['user', 'member'],
   firstName: ['first name'],

@@ -17,6 +17,9 @@ export interface EntryCsvRow extends TimeRange {
   /** Null when the file does not say. */
   isBillable: boolean | null;
   isBreak: boolean;
+  /** In major units. Null when the row states none. */
+  hourlyRate: number | null;
+  currency: string;
   /** Null when the times are in the device's zone. */
   utcOffsetMinutes: number | null;
   /** False when the file gives only a date and a duration. */

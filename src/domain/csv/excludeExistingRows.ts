@@ -1,12 +1,18 @@
-import { isFinishedEntry } from '../documents/timeEntry';
+import { isFinishedEntry, type FinishedEntry } from '../documents/timeEntry';
 import type { TimeRange } from '../time/ranges';
 import type { EntryCsvRow } from './csvRows';
+import { getOrCreate } from './getOrCreate';
 import type { ImportCatalog, ImportContext } from './ImportCatalog';
 import { scaleProgress, visitInBatches, type IncrementalTask } from './incrementalTask';
 
-type Content = TimeRange & { description: string };
-/** The project ids of the user's entries that no row has matched yet, by content key. */
-type ContentIndex = Map<string, (string | null)[]>;
+interface Content extends TimeRange {
+  description: string;
+  /** Undefined for a project that the import would create. */
+  project_id: string | null | undefined;
+}
+
+/** Returns a key that is equal for a row and the entry that it repeats. */
+type GetMatchKey = (content: Content) => string;
 
 function getDayStart(timestamp: number): number {
   return new Date(timestamp).setHours(0, 0, 0, 0);
@@ -16,38 +22,65 @@ function getDescriptionKey({ description }: Content): string {
   return description.trim().replace(/\s+/g, ' ');
 }
 
-/** The times of an untimed row depend on the file's other rows, so only its day and length count. */
-function getContentKey(content: Content, hasClockTimes: boolean): string {
-  const position = hasClockTimes ? content.start : `day ${getDayStart(content.start)}`;
-  return `${position}/${content.end - content.start}/${getDescriptionKey(content)}`;
+/** The ways in which a row can repeat an entry, the most certain first. */
+const MATCH_RULES: { hasClockTimes: boolean; getKey: GetMatchKey }[] = [
+  // Unchanged.
+  {
+    hasClockTimes: true,
+    getKey: (item) => `${item.start}/${item.end}/${item.project_id}/${getDescriptionKey(item)}`,
+  },
+  // The times of an untimed row depend on the file's other rows, so only its day and length count.
+  {
+    hasClockTimes: false,
+    getKey: (item) =>
+      `${getDayStart(item.start)}/${item.end - item.start}/${item.project_id}/${getDescriptionKey(item)}`,
+  },
+  // The project was renamed, or the entry moved.
+  { hasClockTimes: true, getKey: (item) => `${item.start}/${item.end}/${getDescriptionKey(item)}` },
+  // The description was edited or rewritten.
+  { hasClockTimes: true, getKey: (item) => `${item.start}/${item.end}/${item.project_id}` },
+];
+
+/** Pairs each of `rows` with one of `unmatched.entries` at most, and removes both from `unmatched`. */
+function* removeMatches(
+  rows: readonly EntryCsvRow[],
+  unmatched: { rows: Set<EntryCsvRow>; entries: Set<FinishedEntry> },
+  catalog: ImportCatalog,
+  getKey: GetMatchKey,
+): IncrementalTask<void> {
+  if (rows.length === 0 || unmatched.entries.size === 0) return;
+
+  const entriesByKey = new Map<string, FinishedEntry[]>();
+  const indexPass = visitInBatches([...unmatched.entries], (entry) => {
+    getOrCreate(entriesByKey, getKey(entry), () => []).push(entry);
+  });
+  yield* scaleProgress(indexPass, 0, 0.5);
+
+  const matchPass = visitInBatches(rows, (row) => {
+    const { start, end, description } = row;
+    const key = getKey({ start, end, description, project_id: findProjectId(row, catalog) });
+    const entry = entriesByKey.get(key)?.pop();
+    if (!entry) return;
+    unmatched.entries.delete(entry);
+    unmatched.rows.delete(row);
+  });
+  yield* scaleProgress(matchPass, 0.5, 1);
 }
 
-function* indexEntries(
-  rows: readonly EntryCsvRow[],
-  { tables, member }: ImportContext,
-): IncrementalTask<ContentIndex> {
-  const keyKinds = new Set(rows.map((row) => row.hasClockTimes));
-  const index: ContentIndex = new Map();
-  yield* visitInBatches(tables.timeEntries.list(), (entry) => {
-    if (entry.user_id !== member.user_id || !isFinishedEntry(entry)) return;
-    for (const hasClockTimes of keyKinds) {
-      const key = getContentKey(entry, hasClockTimes);
-      const projectIds = index.get(key) ?? [];
-      projectIds.push(entry.project_id);
-      index.set(key, projectIds);
-    }
-  });
-  return index;
+function findProjectId(row: EntryCsvRow, catalog: ImportCatalog): Content['project_id'] {
+  return row.projectName === '' ? null : catalog.findExistingProject(row)?.id;
 }
 
 /** An export cuts an entry at the midnight where its range starts or ends. */
 function isSegmentOfEntry(
   row: EntryCsvRow,
-  projectId: string | null,
+  catalog: ImportCatalog,
   { tables, member }: ImportContext,
 ): boolean {
-  const isCutAtMidnight = [row.start, row.end].some((time) => time === getDayStart(time));
-  if (row.utcOffsetMinutes === null || !isCutAtMidnight) return false;
+  const isMidnight = (timestamp: number) => timestamp === getDayStart(timestamp);
+  if (row.utcOffsetMinutes === null || ![row.start, row.end].some(isMidnight)) return false;
+
+  const projectId = findProjectId(row, catalog);
   return tables.timeEntries
     .listInRange(row)
     .filter(isFinishedEntry)
@@ -57,8 +90,7 @@ function isSegmentOfEntry(
         entry.project_id === projectId &&
         entry.start <= row.start &&
         entry.end >= row.end &&
-        entry.end - entry.start > row.end - row.start &&
-        getDescriptionKey(entry) === getDescriptionKey(row),
+        entry.end - entry.start > row.end - row.start,
     );
 }
 
@@ -71,27 +103,25 @@ export function* excludeExistingRows(
   catalog: ImportCatalog,
   context: ImportContext,
 ): IncrementalTask<EntryCsvRow[]> {
-  const index = yield* scaleProgress(indexEntries(rows, context), 0, 0.3);
-  const getCandidates = (row: EntryCsvRow) =>
-    index.get(getContentKey(row, row.hasClockTimes)) ?? [];
+  const ownEntries = context.tables.timeEntries
+    .list()
+    .filter(isFinishedEntry)
+    .filter((entry) => entry.user_id === context.member.user_id);
+  const unmatched = { rows: new Set(rows), entries: new Set(ownEntries) };
 
-  const unmatchedRows: EntryCsvRow[] = [];
-  const sameProjectPass = visitInBatches(rows, (row) => {
-    const projectId = catalog.findExistingProject(row)?.id ?? null;
-    const candidates = getCandidates(row);
-    const isProjectKnown = projectId !== null || row.projectName === '';
-    const matchIndex = isProjectKnown ? candidates.lastIndexOf(projectId) : -1;
-    if (matchIndex >= 0) candidates.splice(matchIndex, 1);
-    else if (!isSegmentOfEntry(row, projectId, context)) unmatchedRows.push(row);
+  const segmentPass = visitInBatches(rows, (row) => {
+    if (isSegmentOfEntry(row, catalog, context)) unmatched.rows.delete(row);
   });
-  yield* scaleProgress(sameProjectPass, 0.3, 0.7);
+  const passCount = MATCH_RULES.length + 1;
+  yield* scaleProgress(segmentPass, 0, 1 / passCount);
 
-  // The same clock times and description in another project: it was renamed, or the entry moved.
-  const newRows: EntryCsvRow[] = [];
-  const anyProjectPass = visitInBatches(unmatchedRows, (row) => {
-    const isMatched = row.hasClockTimes && getCandidates(row).pop() !== undefined;
-    if (!isMatched) newRows.push(row);
-  });
-  yield* scaleProgress(anyProjectPass, 0.7, 1);
-  return newRows;
+  for (const [index, { hasClockTimes, getKey }] of MATCH_RULES.entries()) {
+    const candidates = [...unmatched.rows].filter((row) => row.hasClockTimes === hasClockTimes);
+    yield* scaleProgress(
+      removeMatches(candidates, unmatched, catalog, getKey),
+      (index + 1) / passCount,
+      (index + 2) / passCount,
+    );
+  }
+  return [...unmatched.rows];
 }

@@ -61,7 +61,9 @@ function listEntryCells(entry: FinishedEntry, segment: TimeRange, source: Report
 function formatRateCell(entry: FinishedEntry, pricing: Pricing): string {
   const isFixedPrice = findPricedProject(pricing, entry.project_id)?.billing === 'fixed';
   if (isFixedPrice || entry.is_break || !entry.billable) return '';
-  return String(resolveRate(pricing, entry.project_id, entry.start).amount);
+  // Zero is a rate, so an entry without one has an empty cell.
+  const { amount, source } = resolveRate(pricing, entry.project_id, entry.start);
+  return source === 'none' ? '' : String(amount);
 }
 
 function serializeRows(rows: string[][], delimiter: string): string {

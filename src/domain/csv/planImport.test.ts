@@ -1,3 +1,4 @@
+import { buildProjectEntry } from '../../../test/support/changeContext';
 import {
   exportCsvText,
   importCsvText,
@@ -8,6 +9,7 @@ import {
   buildClient,
   buildEntry,
   buildProject,
+  buildRate,
   listRecords,
   parseTime,
 } from '../../../test/support/documents';
@@ -57,6 +59,33 @@ describe('duplicates', () => {
       ]);
 
     expect(planCsvImport(store, HEADER + ROW).changes).toEqual([]);
+  });
+
+  test('planImport adds nothing after an imported description is rewritten', async () => {
+    const { store } = await createTestStore({
+      ...CATALOG,
+      timeEntries: [buildEntry({ project_id: 'project1', description: 'Reviewed the design.' })],
+    });
+
+    expect(planCsvImport(store, HEADER + ROW).changes).toEqual([]);
+  });
+
+  test('planImport adds a row that shares only its times with an entry', async () => {
+    const { store } = await createTestStore({
+      ...CATALOG,
+      timeEntries: [buildEntry({ description: 'bookkeeping' })],
+    });
+
+    expect(planCsvImport(store, HEADER + ROW).rows).toHaveLength(1);
+  });
+
+  test('planImport pairs an entry with its identical row before a reworded one', async () => {
+    const { store } = await createTestStore();
+    importCsvText(store, HEADER + ROW);
+
+    const plan = planCsvImport(store, HEADER + ROW.replace('review', 'call') + ROW);
+
+    expect(plan.rows).toMatchObject([{ description: 'call' }]);
   });
 
   test('planImport recognises an untimed row at another position in its day', async () => {
@@ -154,6 +183,79 @@ describe('clients and projects', () => {
     importCsvText(store, HEADER + ROW);
 
     expect(tables.timeEntries.list()).toMatchObject([{ project_id: 'project1' }]);
+  });
+});
+
+describe('rates', () => {
+  const FEBRUARY = parseTime('00:00', '2026-02-01');
+
+  async function exportRatedWork(history, options = {}) {
+    const { store } = await createTestStore({
+      ...CATALOG,
+      rates: [buildRate('client1', null, { hourly_rate: history })],
+      timeEntries: [
+        buildProjectEntry('2026-01-05T09:00', 2),
+        buildProjectEntry('2026-01-06T09:00', 1, { billable: false }),
+        buildProjectEntry('2026-02-01T09:00', 2),
+      ],
+    });
+    return exportCsvText(store, options);
+  }
+
+  const SINGLE_RATE = [{ effective_from: null, amount: 80.5 }];
+
+  test.each([
+    ['one rate', SINGLE_RATE],
+    ['a rate of 0', [{ effective_from: null, amount: 0 }]],
+    ['a raised rate', [...SINGLE_RATE, { effective_from: FEBRUARY, amount: 100 }]],
+    ['a rate that starts late', [{ effective_from: FEBRUARY, amount: 100 }]],
+  ])('importing an export restores %s on the new project', async (_, history) => {
+    const text = await exportRatedWork(history);
+    const { store, tables } = await createTestStore();
+
+    importCsvText(store, text);
+
+    expect(tables.rates.list()).toMatchObject([{ hourly_rate: history }]);
+  });
+
+  test('importing an export reads a rate with a decimal comma', async () => {
+    const text = await exportRatedWork(SINGLE_RATE, { hasDecimalComma: true });
+    const { store, tables } = await createTestStore();
+
+    importCsvText(store, text);
+
+    expect(tables.rates.list()).toMatchObject([{ hourly_rate: SINGLE_RATE }]);
+  });
+
+  test('planImport gives no rate to a project that was exported without one', async () => {
+    const text = await exportRatedWork([]);
+    const { store } = await createTestStore();
+
+    expect(planCsvImport(store, text).ratedProjectCount).toBe(0);
+  });
+
+  test('planImport leaves out rates in another currency', async () => {
+    const text = await exportRatedWork(SINGLE_RATE);
+    const { store } = await createTestStore();
+
+    expect(planCsvImport(store, text.replaceAll('EUR', 'JPY')).ratedProjectCount).toBe(0);
+  });
+
+  test('planImport leaves the rates of an existing project alone', async () => {
+    const text = await exportRatedWork(SINGLE_RATE);
+    const { store } = await createTestStore(CATALOG);
+
+    expect(planCsvImport(store, text).ratedProjectCount).toBe(0);
+  });
+
+  test('revertImport removes the imported rates', async () => {
+    const text = await exportRatedWork(SINGLE_RATE);
+    const { store, tables } = await createTestStore();
+    const inverse = importCsvText(store, text);
+
+    runToCompletion(revertImport(inverse, store.getState()));
+
+    expect(tables.rates.list()).toEqual([]);
   });
 });
 

@@ -2,16 +2,22 @@ import type { Change } from '../changes/change';
 import { canUseProject } from '../changes/checkPermissions';
 import { getEntryId } from '../documents/timeEntry';
 import { buildEntryFields } from '../entries/entryFields';
+import { buildRateUpdate } from '../rates/rateChanges';
+import { selectPricing } from '../revenue/selectPricing';
 import { getUtcOffsetMinutes } from '../time/days';
 import type { EntryCsvRow, ParsedEntryCsv, SkippedRow } from './csvRows';
 import { excludeExistingRows } from './excludeExistingRows';
+import { getOrCreate } from './getOrCreate';
 import { ImportCatalog, type ImportContext, type NewCatalogItem } from './ImportCatalog';
 import { scaleProgress, visitInBatches, type IncrementalTask } from './incrementalTask';
+import { inferRateHistory } from './inferRateHistory';
 
 export interface ImportPlan {
   /** The rows that become entries, latest first. */
   rows: EntryCsvRow[];
   newItems: NewCatalogItem[];
+  /** The new projects that get their hourly rates from the file. */
+  ratedProjectCount: number;
   /** By row number. */
   skippedRows: SkippedRow[];
   /** The rows that are already among the user's entries. */
@@ -22,10 +28,10 @@ export interface ImportPlan {
 
 function buildEntryChange(
   row: EntryCsvRow,
+  projectId: string | null,
   catalog: ImportCatalog,
   context: ImportContext,
 ): Change {
-  const projectId = catalog.resolveProjectId(row);
   return {
     type: 'create',
     collection: 'timeEntries',
@@ -43,6 +49,17 @@ function buildEntryChange(
   };
 }
 
+/** Amounts are never converted, so rates in another currency are left out. */
+function buildRateChanges(
+  rowsByProject: ReadonlyMap<string, EntryCsvRow[]>,
+  context: ImportContext,
+): Change[] {
+  const pricing = selectPricing(context);
+  return [...rowsByProject]
+    .filter(([, rows]) => rows.every((row) => row.currency === context.workspace.currency))
+    .flatMap(([id, rows]) => buildRateUpdate(pricing, id, { hourly_rate: inferRateHistory(rows) }));
+}
+
 /** Works out what importing `parsed` as the user's own entries would add. Writes nothing. */
 export function* planImport(
   parsed: ParsedEntryCsv,
@@ -56,11 +73,14 @@ export function* planImport(
   const rows: EntryCsvRow[] = [];
   const skippedRows = [...parsed.skippedRows];
   const entryChanges: Change[] = [];
+  const rowsByNewProject = new Map<string, EntryCsvRow[]>();
   const creationPass = visitInBatches(newRows, (row) => {
     const project = catalog.findExistingProject(row) ?? undefined;
     if (row.projectName === '' || canUseProject(context.member, project)) {
       rows.push(row);
-      entryChanges.push(buildEntryChange(row, catalog, context));
+      const projectId = catalog.resolveProjectId(row);
+      entryChanges.push(buildEntryChange(row, projectId, catalog, context));
+      if (projectId && !project) getOrCreate(rowsByNewProject, projectId, () => []).push(row);
     } else {
       const { rowNumber, projectName } = row;
       skippedRows.push({ rowNumber, reason: 'projectUnavailable', value: projectName });
@@ -68,11 +88,13 @@ export function* planImport(
   });
   yield* scaleProgress(creationPass, 0.5, 1);
 
+  const rateChanges = buildRateChanges(rowsByNewProject, context);
   return {
     rows,
     newItems: catalog.newItems,
+    ratedProjectCount: rateChanges.length,
     skippedRows: skippedRows.sort((first, second) => first.rowNumber - second.rowNumber),
     existingCount: parsed.rows.length - newRows.length,
-    changes: catalog.changes.concat(entryChanges),
+    changes: catalog.changes.concat(rateChanges, entryChanges),
   };
 }

@@ -37,6 +37,12 @@ test('the preview gives a skipped row its number and reason', async () => {
   expect(screen.getByText('Its duration is negative (-1.0)')).toBeOnTheScreen();
 });
 
+test('the preview says how many new projects get no rate', async () => {
+  await chooseFile('Date,Hours,Project\n2026-11-05,1,Website');
+
+  expect(screen.getByText(/^1 new project gets no rate or fixed price/)).toBeOnTheScreen();
+});
+
 test('imported time appears in Reports', async () => {
   await chooseFile(readCsvFixture('clockify-day-first'));
 
