@@ -69,6 +69,7 @@ export function ClientList() {
           query={query}
           onChange={setQuery}
           month={sumTotals(matches.map((summary) => summary.month))}
+          unbilled={sumTotals(matches.map((summary) => summary.unbilled))}
         />
       }
       ListEmptyComponent={

@@ -35,7 +35,7 @@ export function ClientOverview({ client }: ClientOverviewProps) {
       </View>
       {client.archived && <Notice icon="archive-outline" message={t('client.archivedNote')} />}
       <UnbilledCard client={client} entries={entries} />
-      <EarningsSection entries={entries} />
+      <EarningsSection clientId={client.id} entries={entries} />
       <ClientProjectsSection client={client} />
       <View>
         <SectionHeading title={t('catalog.manage')} />

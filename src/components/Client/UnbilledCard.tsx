@@ -9,6 +9,7 @@ import type { FinishedEntry } from '../../domain/documents/timeEntry';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePricing } from '../../hooks/usePricing';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatDate } from '../../locales/dateFormats';
 import { formatMoney } from '../../locales/moneyFormats';
 import { SPACING } from '../../theme/tokens';
@@ -25,6 +26,7 @@ interface UnbilledCardProps {
 
 export function UnbilledCard({ client, entries }: UnbilledCardProps) {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const pricing = usePricing();
   const hasFixedPrice = useAppStore(({ tables }) =>
     listClientProjects(tables, client.id).some((project) => project.billing === 'fixed'),
@@ -67,6 +69,9 @@ export function UnbilledCard({ client, entries }: UnbilledCardProps) {
               title={project.name}
               leading={<ColorDot color={project.color} />}
               totals={totals}
+              onPress={() =>
+                navigation.navigate('ReportEntries', { ...unbilled.dates, projectId: project.id })
+              }
             />
           ))}
         </View>

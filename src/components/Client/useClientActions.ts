@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { buildClientDeletion, buildClientUpdate } from '../../domain/clients/clientChanges';
-import { listClientProjects } from '../../domain/clients/clientEntries';
+import { listClientEntries, listClientProjects } from '../../domain/clients/clientEntries';
+import { getUnbilledTime } from '../../domain/clients/unbilledTime';
 import type { Client } from '../../domain/documents/client';
 import { buildProjectUpdate } from '../../domain/projects/projectChanges';
 import { selectPricing } from '../../domain/revenue/selectPricing';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useChangeContext } from '../../hooks/useChangeContext';
 import { useChoice } from '../../hooks/useChoice';
+import { formatMoney } from '../../locales/moneyFormats';
 import { useConfirmChanges } from '../Project/useConfirmChanges';
 import { useDeletionPrompts } from '../Project/useDeletionPrompts';
 import { usePickTargetClient } from './usePickTargetClient';
@@ -24,6 +26,15 @@ export function useClientActions(client: Client) {
   const { id, name } = client;
   const projects = listClientProjects(context.tables, id);
 
+  /** The default client list hides an archived client, and with it what is left to bill. */
+  function getArchiveMessage(): string {
+    const entries = listClientEntries(context.tables, id);
+    const { total } = getUnbilledTime(entries, selectPricing(context), client.billed_through);
+    if (total.revenue === 0n) return t('catalog.archiveMessage');
+    const amount = formatMoney(total.revenue, context.workspace.currency);
+    return `${t('clientActions.stillUnbilled', { amount })} ${t('catalog.archiveMessage')}`;
+  }
+
   /** Archives or restores the client, and offers to do the same with its projects. */
   async function toggleArchived() {
     const archived = !client.archived;
@@ -35,7 +46,7 @@ export function useClientActions(client: Client) {
         buildProjectUpdate(project.id, { status: archived ? 'archived' : 'active' }),
       );
     const title = t(`catalog.${action}Title`, { name });
-    const message = t(`catalog.${action}Message`);
+    const message = archived ? getArchiveMessage() : t('catalog.restoreMessage');
     const undoMessage = t(`catalog.${action}Done`, { name });
     if (projectChanges.length === 0) {
       const confirmLabel = t(`catalog.${action}`);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ImportPlan } from '../../domain/csv/planImport';
-import { summarizeRows } from '../../domain/csv/summarizeRows';
+import { getSpannedDates } from '../../domain/reports/dateRanges';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatDateRange } from '../Report/reportFormats';
 import { Button } from '../UI/Button';
@@ -17,7 +17,7 @@ interface ImportResultProps {
 export function ImportResult({ plan, onUndo }: ImportResultProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { dateRange } = summarizeRows(plan.rows);
+  const dateRange = getSpannedDates(plan.rows);
   return (
     <>
       <ScrollBody>

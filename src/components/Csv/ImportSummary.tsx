@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ImportPlan } from '../../domain/csv/planImport';
-import { summarizeRows } from '../../domain/csv/summarizeRows';
+import { getSpannedDates } from '../../domain/reports/dateRanges';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { formatDateRange } from '../Report/reportFormats';
 import { EmptyPlaceholder } from '../UI/EmptyPlaceholder';
@@ -17,7 +17,8 @@ export function ImportSummary({ plan }: ImportSummaryProps) {
   const { rows, newItems, skippedRows, existingCount, ratedProjectCount } = plan;
   const unratedProjectCount =
     newItems.filter((item) => item.kind === 'project').length - ratedProjectCount;
-  const { workMs, dateRange } = summarizeRows(rows);
+  const dateRange = getSpannedDates(rows);
+  const workMs = rows.reduce((sum, row) => (row.isBreak ? sum : sum + row.end - row.start), 0);
   return (
     <>
       {dateRange ? (

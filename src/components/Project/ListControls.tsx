@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ClientQuery } from '../../domain/clients/clientSummaries';
 import type { ProjectQuery } from '../../domain/projects/projectGroups';
 import type { Totals } from '../../domain/revenue/totals';
-import { SPACING } from '../../theme/tokens';
+import { RADII, SPACING } from '../../theme/tokens';
+import { defineStyles } from '../../theme/useTheme';
 import { SearchField } from '../UI/SearchField';
 import { Typography } from '../UI/Typography';
 import { OptionButton } from './OptionButton';
@@ -18,11 +19,12 @@ interface ListControlsProps<Query extends AnyQuery> {
   sorts: readonly Query['sort'][];
   query: Query;
   onChange: (query: Query) => void;
-  /** The sum of the listed items. */
+  /** The sum of the listed items, as is `unbilled`. */
   month: Totals;
+  unbilled?: Totals;
 }
 
-/** The search, status filter and order of the project or client list, with its month's total. */
+/** The search, status filter and order of the project or client list, with its totals. */
 export function ListControls<Query extends AnyQuery>({
   searchLabel,
   statuses,
@@ -30,9 +32,10 @@ export function ListControls<Query extends AnyQuery>({
   query,
   onChange,
   month,
+  unbilled,
 }: ListControlsProps<Query>) {
   const { t } = useTranslation();
-  const totalsText = useTotalsText(month);
+  const styles = useStyles();
   return (
     <View style={styles.controls}>
       <SearchField
@@ -57,21 +60,47 @@ export function ListControls<Query extends AnyQuery>({
           value={query.sort}
           onChange={(sort) => onChange({ ...query, sort })}
         />
-        <View accessible style={styles.total}>
-          <Typography variant="label" color="textSecondary">
-            {t(month.isProvisional ? 'catalog.thisMonthProvisional' : 'catalog.thisMonth')}
-          </Typography>
-          <Typography variant="caption" weight="semibold" isTabular>
-            {totalsText ?? t('common.loadingHistory')}
-          </Typography>
-        </View>
+      </View>
+      <View style={styles.totals}>
+        <ListTotal
+          label={t(month.isProvisional ? 'catalog.thisMonthProvisional' : 'catalog.thisMonth')}
+          totals={month}
+        />
+        {unbilled && <ListTotal label={t('unbilled.title')} totals={unbilled} />}
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+function ListTotal({ label, totals }: { label: string; totals: Totals }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const totalsText = useTotalsText(totals) ?? t('common.loadingHistory');
+  return (
+    <View accessible role="group" aria-label={`${label}, ${totalsText}`} style={styles.total}>
+      <Typography variant="caption" color="textSecondary" style={styles.totalLabel}>
+        {label}
+      </Typography>
+      <Typography variant="caption" weight="semibold" isTabular>
+        {totalsText}
+      </Typography>
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
   controls: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  total: { flexGrow: 1, alignItems: 'flex-end' },
-});
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  totals: {
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADII.lg,
+    backgroundColor: palette.surfaceMuted,
+  },
+  total: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  totalLabel: { flex: 1 },
+}));

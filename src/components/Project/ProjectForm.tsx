@@ -56,9 +56,9 @@ export function ProjectForm({ project, clientId, onClose, onChooseExisting }: Pr
         clientId={values.client_id}
         onChange={(value) => changeValues({ client_id: value })}
       />
-      <ColorField value={values.color} onChange={(color) => changeValues({ color })} />
       <BillingFields form={form} />
       <BudgetFields form={form} />
+      <ColorField value={values.color} onChange={(color) => changeValues({ color })} />
       <SwitchRow
         title={t('project.billable')}
         subtitle={t('project.billableHint')}

@@ -4,44 +4,24 @@ import { useTranslation } from 'react-i18next';
 import type { Project } from '../../domain/documents/project';
 import type { FinishedEntry } from '../../domain/documents/timeEntry';
 import { getProjectOverview } from '../../domain/projects/projectOverview';
-import type { ProjectFigures } from '../../domain/revenue/projectFigures';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { MS_PER_HOUR } from '../../domain/time/units';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
 import { usePricing } from '../../hooks/usePricing';
 import { formatDate } from '../../locales/dateFormats';
-import { formatMoney } from '../../locales/moneyFormats';
-import { translator } from '../../locales/translator';
 import { selectIsAdmin } from '../../store/selectors';
 import { getProjectShades } from '../../theme/projectColors';
 import { useTheme } from '../../theme/useTheme';
 import { BarChart } from '../UI/BarChart';
 import { Card } from '../UI/Card';
-import { FigureGrid, type Figure } from '../UI/FigureGrid';
+import { FigureGrid } from '../UI/FigureGrid';
 import { BudgetCard } from './BudgetCard';
+import { formatProjectFigures } from './formatProjectFigures';
 
 interface ProjectStatisticsProps {
   project: Project;
   entries: readonly FinishedEntry[];
-}
-
-function listMoneyFigures(figures: ProjectFigures, currency: string): Figure[] {
-  const { t } = translator;
-  const { revenue, cost, profit, effectiveRate } = figures;
-  return [
-    { label: t('project.revenue'), value: formatMoney(revenue, currency) },
-    { label: t('project.cost'), value: formatMoney(cost, currency) },
-    {
-      label: t('project.profit'),
-      value: formatMoney(profit, currency),
-      color: profit < 0n ? 'dangerText' : 'text',
-    },
-    {
-      label: t('project.effectiveRate'),
-      value: effectiveRate === null ? '–' : formatMoney(effectiveRate, currency),
-    },
-  ];
 }
 
 /** The budget, figures and weekly chart. A member gets only their own hours. */
@@ -56,6 +36,10 @@ export function ProjectStatistics({ project, entries }: ProjectStatisticsProps) 
     () => getProjectOverview(project, entries, pricing, { today, weekStart }),
     [project, entries, pricing, today, weekStart],
   );
+  const { revenue, cost, profit, effectiveRate } = formatProjectFigures(
+    figures,
+    pricing.workspace.currency,
+  );
 
   return (
     <>
@@ -67,7 +51,7 @@ export function ProjectStatistics({ project, entries }: ProjectStatisticsProps) 
             value: formatHoursMinutes(figures.workMs),
           },
           { label: t('catalog.thisMonth'), value: formatHoursMinutes(monthMs) },
-          ...(isAdmin ? listMoneyFigures(figures, pricing.workspace.currency) : []),
+          ...(isAdmin ? [revenue, cost, profit, effectiveRate] : []),
         ]}
       />
       {weeks.some((week) => week.workMs > 0) && (

@@ -11,6 +11,7 @@ interface AmountFieldProps extends FieldProps {
   value: string;
   onChangeText: (text: string) => void;
   isHourly?: boolean;
+  autoFocus?: boolean;
 }
 
 /** A field for money. It shows the parsed amount in place of `hint`. */
@@ -31,6 +32,7 @@ export function AmountField({ hint, isHourly, ...textFieldProps }: AmountFieldPr
       hint={getHint()}
       inputMode="decimal"
       autoCorrect={false}
+      selectTextOnFocus
       accessory={<Typography color="textTertiary">{format.currency}</Typography>}
     />
   );

@@ -18,10 +18,16 @@ interface NewRateFieldsProps {
   subjectType: RateSubject['type'];
   /** The client whose rate applies while the field is empty. */
   inheritedClientId?: string | null;
+  autoFocus?: boolean;
 }
 
 /** An hourly amount and, unless it is a first rate, the question from when a new one applies. */
-export function NewRateFields({ form, subjectType, inheritedClientId = null }: NewRateFieldsProps) {
+export function NewRateFields({
+  form,
+  subjectType,
+  inheritedClientId = null,
+  autoFocus,
+}: NewRateFieldsProps) {
   const { t } = useTranslation();
   const context = useChangeContext();
   const { values, initialValues, errors, changeValues } = form;
@@ -42,6 +48,7 @@ export function NewRateFields({ form, subjectType, inheritedClientId = null }: N
         label={t(`rate.titles.${subjectType}`)}
         hint={getHint()}
         isHourly
+        autoFocus={autoFocus}
         value={values.rate}
         error={errors.rate}
         onChangeText={(rate) => changeValues({ rate })}

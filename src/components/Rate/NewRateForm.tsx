@@ -45,6 +45,7 @@ export function NewRateForm({ subject }: NewRateFormProps) {
     >
       <NewRateFields
         form={form}
+        autoFocus
         subjectType={subject.type}
         inheritedClientId={context.tables.projects.get(subject.id)?.client_id}
       />

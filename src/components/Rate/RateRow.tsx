@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { findScheduledPeriod } from '../../domain/rates/rateHistory';
 import { getRateAt } from '../../domain/revenue/getRateAt';
 import { getRateFields, resolveRate } from '../../domain/revenue/pricing';
 import { useChangeContext } from '../../hooks/useChangeContext';
 import { usePricing } from '../../hooks/usePricing';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { formatDate } from '../../locales/dateFormats';
 import { formatMoney } from '../../locales/moneyFormats';
 import { ListRow } from '../UI/ListRow';
 import { useRateSubject } from './useRateSubject';
@@ -30,18 +32,28 @@ export function RateRow({ subjectId, title }: RateRowProps) {
   const isInherited = projectRate?.source === 'client';
   const amount = isInherited ? projectRate.amount : getRateAt(history, now);
   const clientName = tables.clients.get(project?.client_id ?? null)?.name;
+  const scheduled = findScheduledPeriod(history, now);
+  const formatRate = (rate: number) =>
+    t('rate.perHourShort', { amount: formatMoney(rate, workspace.currency) });
+  const notes = [
+    isInherited && t('rate.inherited', { name: clientName }),
+    scheduled?.effective_from &&
+      t('rate.scheduled', {
+        rate:
+          scheduled.amount === null
+            ? t(`rate.emptyPeriods.${subject.type}`)
+            : formatRate(scheduled.amount),
+        date: formatDate(scheduled.effective_from, 'dayMonthYear'),
+      }),
+  ];
 
   return (
     <ListRow
       icon="pricetag-outline"
       title={title ?? t(`rate.titles.${subject.type}`)}
-      subtitle={isInherited ? t('rate.inherited', { name: clientName }) : undefined}
-      maxLineCount={2}
-      value={
-        amount === null
-          ? t('rate.notSet')
-          : t('rate.perHourShort', { amount: formatMoney(amount, workspace.currency) })
-      }
+      subtitle={notes.filter(Boolean).join('. ')}
+      maxLineCount={3}
+      value={amount === null ? t('rate.notSet') : formatRate(amount)}
       onPress={() =>
         navigation.navigate(history.length > 0 ? 'RateHistory' : 'NewRate', { subjectId })
       }

@@ -15,7 +15,7 @@ interface Impact {
 }
 
 function describePreview(
-  measure: 'revenue' | 'cost',
+  measure: 'revenue' | 'unbilled' | 'cost',
   preview: AmountPreview,
   { isHistoryLoaded, workspace }: ChangeContext,
 ): Impact {
@@ -30,9 +30,14 @@ function describePreview(
   };
 }
 
-/** Says what `changes` would do to revenue. */
+/** Says what `changes` would do to revenue, and to the unbilled value where that differs. */
 export function describeRevenueImpact(changes: readonly Change[], context: ChangeContext): Impact {
-  return describePreview('revenue', previewRevenue(changes, context), context);
+  const { revenue, unbilled } = previewRevenue(changes, context);
+  const revenueImpact = describePreview('revenue', revenue, context);
+  const unbilledImpact = describePreview('unbilled', unbilled, context);
+  const isAllUnbilled = unbilled.before === revenue.before && unbilled.after === revenue.after;
+  if (isAllUnbilled || !unbilledImpact.isChanged) return revenueImpact;
+  return { message: `${revenueImpact.message} ${unbilledImpact.message}`, isChanged: true };
 }
 
 /** Like `describeRevenueImpact`, but about cost when `subject` is a user. */

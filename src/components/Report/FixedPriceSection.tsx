@@ -10,11 +10,12 @@ import {
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDerivedState } from '../../hooks/useDerivedState';
-import { formatMoney } from '../../locales/moneyFormats';
 import { getProjectShades } from '../../theme/projectColors';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { formatProjectFigures } from '../Project/formatProjectFigures';
 import { Card } from '../UI/Card';
+import type { Figure } from '../UI/FigureGrid';
 import { SectionHeading } from '../UI/SectionHeading';
 import { Typography } from '../UI/Typography';
 import { PagedList } from './PagedList';
@@ -43,36 +44,22 @@ export function FixedPriceSection({ report }: FixedPriceSectionProps) {
   );
 }
 
-function FixedPriceCard({
-  project,
-  revenue,
-  workMs,
-  effectiveRate,
-  cost,
-  profit,
-}: FixedPriceSummary) {
+function FixedPriceCard({ project, ...projectFigures }: FixedPriceSummary) {
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const currency = useAppStore((state) => state.workspace.currency);
-  const rateText =
-    effectiveRate === null
-      ? '–'
-      : t('report.fixedPrice.perHour', { amount: formatMoney(effectiveRate, currency) });
-  const figures = [
-    { label: t('report.fixedPrice.price'), value: formatMoney(revenue, currency) },
-    { label: t('report.fixedPrice.hours'), value: formatHoursMinutes(workMs) },
-    { label: t('report.fixedPrice.effectiveRate'), value: rateText },
-    { label: t('report.cost'), value: formatMoney(cost, currency) },
-    {
-      label: t('report.fixedPrice.profit'),
-      value: formatMoney(profit, currency),
-      isLoss: profit < 0n,
-    },
+  const { revenue, effectiveRate, cost, profit } = formatProjectFigures(projectFigures, currency);
+  const figures: Figure[] = [
+    { ...revenue, label: t('report.fixedPrice.price') },
+    { label: t('report.fixedPrice.hours'), value: formatHoursMinutes(projectFigures.workMs) },
+    effectiveRate,
+    cost,
+    { ...profit, label: t('report.fixedPrice.profit') },
   ];
   return (
     <Card stripeColor={getProjectShades(project.color, scheme).solid}>
       <Typography weight="semibold">{project.name}</Typography>
-      {figures.map(({ label, value, isLoss }) => (
+      {figures.map(({ label, value, color }) => (
         <View
           key={label}
           accessible
@@ -81,7 +68,7 @@ function FixedPriceCard({
           style={styles.figure}
         >
           <Typography color="textSecondary">{label}</Typography>
-          <Typography weight="medium" color={isLoss ? 'dangerText' : 'text'} isTabular>
+          <Typography weight="medium" color={color} isTabular>
             {value}
           </Typography>
         </View>

@@ -4,16 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sumSegments } from '../../domain/entries/segments';
+import { buildReport } from '../../domain/reports/buildReport';
 import { groupEntriesByDay, type EntryGroup } from '../../domain/reports/groupEntriesByDay';
 import { listReportEntries, type ReportFilter } from '../../domain/reports/reportFilter';
+import type { Totals } from '../../domain/revenue/totals';
 import { getDateRange } from '../../domain/time/days';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDerivedState, type DocumentState } from '../../hooks/useDerivedState';
 import { formatDate } from '../../locales/dateFormats';
+import { selectIsAdmin } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
 import { EntryRow } from '../Entry/EntryRow';
+import { useTotalsText } from '../Project/totalsText';
 import { EmptyPlaceholder } from '../UI/EmptyPlaceholder';
 import { Typography } from '../UI/Typography';
 import { getFilterLabel, selectHasMemberFilter } from './filterOptions';
@@ -24,12 +27,12 @@ interface ReportEntryListProps {
   filter: ReportFilter;
 }
 
-function buildList({ tables }: DocumentState, filter: ReportFilter) {
+function buildList(state: DocumentState, filter: ReportFilter) {
   const range = getDateRange(filter.from, filter.to);
-  const entries = listReportEntries(tables, range, filter);
+  const entries = listReportEntries(state.tables, range, filter);
   return {
     range,
-    workMs: sumSegments(entries, range, range.end).workMs,
+    total: buildReport(state, filter).total,
     items: groupEntriesByDay(entries, range).flatMap((group) => [group, ...group.entries]),
   };
 }
@@ -37,7 +40,7 @@ function buildList({ tables }: DocumentState, filter: ReportFilter) {
 export function ReportEntryList({ title, filter }: ReportEntryListProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const { range, workMs, items } = useDerivedState(
+  const { range, total, items } = useDerivedState(
     useCallback((state) => buildList(state, filter), [filter]),
   );
   return (
@@ -55,10 +58,27 @@ export function ReportEntryList({ title, filter }: ReportEntryListProps) {
           <Typography role="heading" variant="title">
             {title}
           </Typography>
-          <Typography color="textSecondary">{`${formatDateRange(filter)} · ${formatHoursMinutes(workMs)}`}</Typography>
+          <Typography color="textSecondary">{formatDateRange(filter)}</Typography>
+          <TotalLine total={total} />
         </View>
       }
     />
+  );
+}
+
+function TotalLine({ total }: { total: Totals }) {
+  const { t } = useTranslation();
+  const isAdmin = useAppStore(selectIsAdmin);
+  const parts = [
+    useTotalsText(total),
+    isAdmin && total.isProvisional && t('report.provisional'),
+    total.billableMs < total.workMs &&
+      t('report.billablePart', { duration: formatHoursMinutes(total.billableMs) }),
+  ];
+  return (
+    <Typography weight="semibold" isTabular>
+      {parts.filter(Boolean).join(' · ')}
+    </Typography>
   );
 }
 

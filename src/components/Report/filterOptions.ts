@@ -1,6 +1,7 @@
 import { canUseProject } from '../../domain/changes/checkPermissions';
 import { isAdminRole } from '../../domain/documents/member';
 import type { Project } from '../../domain/documents/project';
+import { compareByName } from '../../domain/projects/listQuery';
 import { UNASSIGNED_ID } from '../../domain/reports/reportFilter';
 import { findMemberName, listReportMembers } from '../../domain/reports/reportMembers';
 import type { DocumentState } from '../../hooks/useDerivedState';
@@ -45,7 +46,8 @@ function listVisibleProjects({ member, tables }: DocumentState): readonly Projec
 
 function compareOptions(first: FilterOption, second: FilterOption): number {
   return (
-    Number(first.isArchived) - Number(second.isArchived) || first.label.localeCompare(second.label)
+    Number(first.isArchived) - Number(second.isArchived) ||
+    compareByName({ name: first.label }, { name: second.label })
   );
 }
 

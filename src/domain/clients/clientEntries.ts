@@ -1,14 +1,18 @@
 import type { Project } from '../documents/project';
-import type { FinishedEntry } from '../documents/timeEntry';
+import { isFinishedEntry, type FinishedEntry, type TimeEntry } from '../documents/timeEntry';
 import { listProjectEntries } from '../projects/projectEntries';
-import { ALL_TIME, aggregateEntries } from '../revenue/aggregateEntries';
-import type { Pricing } from '../revenue/pricing';
+import { getPresetRange, getSpannedDates, type DateRange } from '../reports/dateRanges';
+import { aggregateEntries } from '../revenue/aggregateEntries';
+import { findPricedProject, type Pricing } from '../revenue/pricing';
 import type { Totals } from '../revenue/totals';
 import type { DocumentTables } from '../tables/documentTables';
-import { formatIsoDate, getMonthRange } from '../time/days';
-import type { TimeRange } from '../time/ranges';
+import { getDateRange } from '../time/days';
 
-export const EARNING_PERIODS = ['thisMonth', 'lastMonth', 'allTime'] as const;
+interface PeriodEarnings {
+  period: 'thisMonth' | 'lastMonth' | 'allTime';
+  dates: DateRange;
+  totals: Totals;
+}
 
 export function listClientProjects(tables: DocumentTables, clientId: string): Project[] {
   return tables.projects.list().filter((project) => project.client_id === clientId);
@@ -19,17 +23,35 @@ export function listClientEntries(tables: DocumentTables, clientId: string): Fin
   return listProjectEntries(tables, projectIds);
 }
 
-export function getClientEarnings(
+/** Returns the finished ones of `entries` by client id. Those without a client are left out. */
+export function groupEntriesByClient(
+  entries: readonly TimeEntry[],
+  pricing: Pricing,
+): Map<string, FinishedEntry[]> {
+  const groups = new Map<string, FinishedEntry[]>();
+  for (const entry of entries) {
+    const clientId = findPricedProject(pricing, entry.project_id)?.client_id;
+    if (!clientId || !isFinishedEntry(entry)) continue;
+    const group = groups.get(clientId);
+    if (group) group.push(entry);
+    else groups.set(clientId, [entry]);
+  }
+  return groups;
+}
+
+export function listClientEarnings(
   clientEntries: readonly FinishedEntry[],
   pricing: Pricing,
-  today: string,
-): Record<(typeof EARNING_PERIODS)[number], Totals> {
-  const sumPeriod = (period: TimeRange) =>
-    aggregateEntries(clientEntries, pricing, { periods: [period] }).total;
-  const thisMonth = getMonthRange(today);
-  return {
-    thisMonth: sumPeriod(thisMonth),
-    lastMonth: sumPeriod(getMonthRange(formatIsoDate(thisMonth.start - 1))),
-    allTime: sumPeriod(ALL_TIME),
-  };
+  { today, weekStart }: { today: string; weekStart: number },
+): PeriodEarnings[] {
+  function getEarnings(period: PeriodEarnings['period'], dates: DateRange): PeriodEarnings {
+    const periods = [getDateRange(dates.from, dates.to)];
+    return { period, dates, totals: aggregateEntries(clientEntries, pricing, { periods }).total };
+  }
+
+  return [
+    getEarnings('thisMonth', getPresetRange('thisMonth', today, weekStart)),
+    getEarnings('lastMonth', getPresetRange('lastMonth', today, weekStart)),
+    getEarnings('allTime', getSpannedDates(clientEntries) ?? { from: today, to: today }),
+  ];
 }

@@ -1,6 +1,5 @@
 import type { ChangeContext } from '../changes/changeContext';
 import type { Client } from '../documents/client';
-import { isFinishedEntry, type FinishedEntry } from '../documents/timeEntry';
 import {
   COMMON_SORTS,
   compareByName,
@@ -8,10 +7,11 @@ import {
   matchesSearch,
   type ListQuery,
 } from '../projects/listQuery';
-import { listProjectSummaries } from '../projects/projectSummaries';
+import { listProjectSummaries, type ProjectSummary } from '../projects/projectSummaries';
+import type { BudgetUse } from '../revenue/budget';
 import { selectPricing } from '../revenue/selectPricing';
 import { sumTotals, type Totals } from '../revenue/totals';
-import type { DocumentTables } from '../tables/documentTables';
+import { groupEntriesByClient } from './clientEntries';
 import { getUnbilledTime } from './unbilledTime';
 
 export const CLIENT_STATUS_FILTERS = ['active', 'archived', 'all'] as const;
@@ -22,24 +22,25 @@ export type ClientQuery = ListQuery<
   (typeof CLIENT_SORTS)[number]
 >;
 
+interface BudgetWarning {
+  projectName: string;
+  budget: BudgetUse;
+}
+
 export interface ClientSummary {
   client: Client;
-  activeProjectCount: number;
-  /** The active projects that have used 80% of their budget or more. */
-  budgetWarningCount: number;
+  /** The active projects that have used 80% of their budget or more, the highest use first. */
+  budgetWarnings: BudgetWarning[];
   month: Totals;
   unbilled: Totals;
 }
 
-function groupEntriesByClient(tables: DocumentTables): Map<string | null, FinishedEntry[]> {
-  const groups = new Map<string | null, FinishedEntry[]>(
-    tables.clients.list().map((client) => [client.id, []]),
-  );
-  for (const entry of tables.timeEntries.list()) {
-    const clientId = tables.projects.get(entry.project_id)?.client_id ?? null;
-    if (isFinishedEntry(entry)) groups.get(clientId)?.push(entry);
-  }
-  return groups;
+function listBudgetWarnings(summaries: readonly ProjectSummary[]): BudgetWarning[] {
+  return summaries
+    .flatMap(({ project, budget }) =>
+      budget && budget.level !== 'normal' ? [{ projectName: project.name, budget }] : [],
+    )
+    .sort((first, second) => second.budget.percent - first.budget.percent);
 }
 
 /** Returns every client with its unbilled time and its figures for the month of `today`. */
@@ -49,7 +50,7 @@ export function listClientSummaries(
 ): ClientSummary[] {
   const pricing = selectPricing(state);
   const projectSummaries = listProjectSummaries(state, today);
-  const entriesByClient = groupEntriesByClient(state.tables);
+  const entriesByClient = groupEntriesByClient(state.tables.timeEntries.list(), pricing);
 
   return state.tables.clients.list().map((client) => {
     const summaries = projectSummaries.filter(({ project }) => project.client_id === client.id);
@@ -57,8 +58,7 @@ export function listClientSummaries(
     const entries = entriesByClient.get(client.id) ?? [];
     return {
       client,
-      activeProjectCount: active.length,
-      budgetWarningCount: active.filter(({ budget }) => budget && budget.level !== 'normal').length,
+      budgetWarnings: listBudgetWarnings(active),
       month: sumTotals(summaries.map((summary) => summary.month)),
       unbilled: getUnbilledTime(entries, pricing, client.billed_through).total,
     };

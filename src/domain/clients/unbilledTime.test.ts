@@ -19,6 +19,13 @@ test('getUnbilledTime counts only the segment after the billed date', () => {
   );
 });
 
+test('getUnbilledTime starts its dates after the billed date', () => {
+  expect(getUnbilledTime([OVERNIGHT_ENTRY], PRICING, '2026-12-31').dates).toEqual({
+    from: '2027-01-01',
+    to: '2027-01-01',
+  });
+});
+
 test.each([{ project_id: 'fixed' }, { billable: false }, { is_break: true }])(
   'getUnbilledTime leaves out an entry with %j',
   (fields) => {

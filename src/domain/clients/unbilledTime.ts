@@ -1,17 +1,19 @@
 import type { Project } from '../documents/project';
 import type { FinishedEntry } from '../documents/timeEntry';
 import { compareByName } from '../projects/listQuery';
+import { getSpannedDates, type DateRange } from '../reports/dateRanges';
 import { aggregateEntries } from '../revenue/aggregateEntries';
 import { findPricedProject, type Pricing } from '../revenue/pricing';
 import type { Totals } from '../revenue/totals';
 import { getDayRange } from '../time/days';
-import type { TimeRange } from '../time/ranges';
 
 export interface UnbilledTime {
   total: Totals;
   /** By project name. */
   projects: { project: Project; totals: Totals }[];
   entries: FinishedEntry[];
+  /** Undefined when nothing is unbilled. */
+  dates: DateRange | undefined;
 }
 
 /** Returns the first timestamp after the date `billedThrough`. */
@@ -45,17 +47,9 @@ export function getUnbilledTime(
       return project ? [{ project, totals }] : [];
     })
     .sort((first, second) => compareByName(first.project, second.project));
-  return { total, projects, entries };
-}
-
-/** Returns the span of the unbilled time in `entries`, which must not be empty. */
-export function getUnbilledRange(
-  entries: readonly FinishedEntry[],
-  billedThrough: string | null,
-): TimeRange {
-  const firstStart = entries.reduce((start, entry) => Math.min(start, entry.start), Infinity);
-  return {
-    start: Math.max(firstStart, getUnbilledStart(billedThrough)),
-    end: entries.reduce((end, entry) => Math.max(end, entry.end), -Infinity),
-  };
+  const segments = entries.map((entry) => ({
+    start: Math.max(entry.start, start),
+    end: entry.end,
+  }));
+  return { total, projects, entries, dates: getSpannedDates(segments) };
 }

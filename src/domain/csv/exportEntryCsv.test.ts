@@ -42,6 +42,20 @@ test('exportEntryCsv writes semicolons and decimal commas for spreadsheets that 
   expect(text).toContain(';3600;0;"90,5";"90,50";EUR');
 });
 
+test('exportEntryCsv writes the rounded rate that values an hour in a currency without decimals', async () => {
+  const { store } = await createTestStore({
+    ...CATALOG,
+    timeEntries: [buildEntry({ project_id: 'project1' })],
+  });
+  store
+    .getState()
+    .applyChanges([
+      { type: 'update', collection: 'workspaces', id: 'user1', fields: { currency: 'JPY' } },
+    ]);
+
+  expect(exportCsvText(store)).toContain(',91,91.00,JPY');
+});
+
 test('exportEntryCsv keeps separators, quotes and a line break in one cell', async () => {
   const description = 'Client; "urgent", call\nsecond line';
 

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { isAdminRole, type Member } from '../documents/member';
 import type { FinishedEntry } from '../documents/timeEntry';
+import { roundToMinorUnit } from '../money/exactAmount';
 import type { ReportSource } from '../reports/buildReport';
 import { getVisibleUserId, listReportEntries, type EntryScope } from '../reports/reportFilter';
 import { findMemberName } from '../reports/reportMembers';
@@ -63,7 +64,7 @@ function formatRateCell(entry: FinishedEntry, pricing: Pricing): string {
   if (isFixedPrice || entry.is_break || !entry.billable) return '';
   // Zero is a rate, so an entry without one has an empty cell.
   const { amount, source } = resolveRate(pricing, entry.project_id, entry.start);
-  return source === 'none' ? '' : String(amount);
+  return source === 'none' ? '' : String(roundToMinorUnit(amount, pricing.workspace.currency));
 }
 
 function serializeRows(rows: string[][], delimiter: string): string {

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_AMOUNT } from '../documents/limits';
-import { getCurrencyDigits } from './currencies';
-import { convertToMinorUnits } from './exactAmount';
+import { roundToMinorUnit } from './exactAmount';
 import { parseDecimal } from './parseDecimal';
 
 /** The prefixes of $ are listed, so that "5k$" is refused and not read as 5. */
@@ -22,10 +21,6 @@ export type ParsedAmount =
       status: 'invalid';
       reason: 'amountInvalid' | 'amountNegative' | 'amountTooLarge' | 'amountTooPrecise';
     };
-
-function roundToMinorUnit(amount: number, currency: string): number {
-  return convertToMinorUnits(amount, currency) / 10 ** getCurrencyDigits(currency);
-}
 
 /** Parses an amount as people type it, with or without a currency sign or the currency's code. */
 export function parseAmount(text: string, format: AmountFormat): ParsedAmount {

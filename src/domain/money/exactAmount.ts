@@ -17,6 +17,11 @@ export function convertToMinorUnits(amount: number, currency: string): number {
   return Math.round(Number(scaledAmount.toPrecision(RELIABLE_DIGIT_COUNT)));
 }
 
+/** Returns `amount`, in major units, as it counts in calculations. */
+export function roundToMinorUnit(amount: number, currency: string): number {
+  return convertToMinorUnits(amount, currency) / 10 ** getCurrencyDigits(currency);
+}
+
 /** `amount` is in major units. */
 export function convertToExactAmount(amount: number, currency: string): ExactAmount {
   return BigInt(convertToMinorUnits(amount, currency)) * EXACT_UNITS_PER_MINOR_UNIT;

@@ -19,6 +19,11 @@ export function addRatePeriod(history: RateHistory, period: RatePeriod, now: num
   return [...earlierPeriods, ...(isRedundant ? [] : [period]), ...scheduledPeriods];
 }
 
+/** Returns the first period of `history` that starts after `now`. */
+export function findScheduledPeriod(history: RateHistory, now: number): RatePeriod | undefined {
+  return history.find((period) => getPeriodStart(period) > now);
+}
+
 export function removeRatePeriod(history: RateHistory, effectiveFrom: number | null): RateHistory {
   return history.filter((period) => period.effective_from !== effectiveFrom);
 }

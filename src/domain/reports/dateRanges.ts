@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { addDays, formatIsoDate, getWeekStartDate } from '../time/days';
+import type { TimeRange } from '../time/ranges';
 
 /** Dates as YYYY-MM-DD; `to` is inclusive. */
 export interface DateRange {
@@ -23,6 +24,14 @@ export type RangePreset = (typeof RANGE_PRESETS)[number];
 
 export function countDays({ from, to }: DateRange): number {
   return Math.round(dayjs(to).diff(from, 'day', true)) + 1;
+}
+
+/** Returns the first and last date that `ranges` touch, or undefined when there are none. */
+export function getSpannedDates(ranges: readonly TimeRange[]): DateRange | undefined {
+  if (ranges.length === 0) return undefined;
+  const start = ranges.reduce((earliest, range) => Math.min(earliest, range.start), Infinity);
+  const end = ranges.reduce((latest, range) => Math.max(latest, range.end), -Infinity);
+  return { from: formatIsoDate(start), to: formatIsoDate(end - 1) };
 }
 
 /** Returns the number of calendar months in `range`, or null when it holds part of a month. */

@@ -2,6 +2,8 @@ import { buildEdits } from '../changes/buildEdits';
 import type { Change, DocumentEdit } from '../changes/change';
 import type { ChangeContext } from '../changes/changeContext';
 import { listAfterEdits } from '../changes/listAfterEdits';
+import { groupEntriesByClient } from '../clients/clientEntries';
+import { getUnbilledTime } from '../clients/unbilledTime';
 import { getRateId } from '../documents/rate';
 import type { TimeEntry } from '../documents/timeEntry';
 import type { ExactAmount } from '../money/exactAmount';
@@ -62,15 +64,38 @@ function sumRevenue(entries: TimeEntry[], pricing: Pricing, projectIds: string[]
   return revenue;
 }
 
-/** Returns the whole-life revenue of the projects that `changes` affect, without applying them. */
-export function previewRevenue(changes: readonly Change[], context: ChangeContext): AmountPreview {
+function sumUnbilled(entries: TimeEntry[], pricing: Pricing, context: ChangeContext): ExactAmount {
+  let unbilled = 0n;
+  groupEntriesByClient(entries, pricing).forEach((clientEntries, clientId) => {
+    const billedThrough = context.tables.clients.get(clientId)?.billed_through ?? null;
+    unbilled += getUnbilledTime(clientEntries, pricing, billedThrough).total.revenue;
+  });
+  return unbilled;
+}
+
+/**
+ * Returns the whole-life revenue and the unbilled value of the projects that `changes` affect,
+ * without applying them.
+ */
+export function previewRevenue(
+  changes: readonly Change[],
+  context: ChangeContext,
+): { revenue: AmountPreview; unbilled: AmountPreview } {
   const edits = listEdits(changes, context);
   const projectIds = listAffectedProjectIds(edits, context);
   const entries = listProjectEntries(context.tables, projectIds);
   const entriesAfter = listAfterEdits('timeEntries', entries, edits);
+  const pricing = selectPricing(context);
+  const pricingAfter = getPricingAfter(edits, context);
   return {
-    before: sumRevenue(entries, selectPricing(context), projectIds),
-    after: sumRevenue(entriesAfter, getPricingAfter(edits, context), projectIds),
+    revenue: {
+      before: sumRevenue(entries, pricing, projectIds),
+      after: sumRevenue(entriesAfter, pricingAfter, projectIds),
+    },
+    unbilled: {
+      before: sumUnbilled(entries, pricing, context),
+      after: sumUnbilled(entriesAfter, pricingAfter, context),
+    },
   };
 }
 

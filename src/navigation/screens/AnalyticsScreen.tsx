@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { AnalyticsSummary } from '../../components/Analytics/AnalyticsSummary';
+import { HistoryGate } from '../../components/Project/HistoryGate';
 import { FilterBar } from '../../components/Report/FilterBar';
 import { FilterButton } from '../../components/Report/FilterButton';
 import { selectHasMemberFilter } from '../../components/Report/filterOptions';
 import { RangeSelector } from '../../components/Report/RangeSelector';
 import { useReportFilter } from '../../components/Report/useReportFilter';
 import { EmptyPlaceholder } from '../../components/UI/EmptyPlaceholder';
-import { LoadingPlaceholder } from '../../components/UI/LoadingPlaceholder';
 import { Notice } from '../../components/UI/Notice';
 import { ScrollBody } from '../../components/UI/ScrollBody';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -21,7 +21,6 @@ export function AnalyticsScreen({ route, navigation }: RootScreenProps<'Analytic
   const hasTeamAnalytics = useHasFeature('teamAnalytics');
   const isTeamAdmin = useAppStore(selectHasMemberFilter);
   const ownUserId = useAppStore((state) => state.user.id);
-  const isHistoryLoaded = useAppStore((state) => state.isHistoryLoaded);
   const { from, to, userId } = route.params ?? {};
   const filter = useReportFilter(
     { from, to, userId: hasTeamAnalytics ? userId : ownUserId },
@@ -62,15 +61,13 @@ export function AnalyticsScreen({ route, navigation }: RootScreenProps<'Analytic
           }}
         />
       )}
-      {isHistoryLoaded ? (
+      <HistoryGate>
         <AnalyticsSummary
           filter={filter}
           isTeamView={isTeamAdmin && filter.userId === undefined}
           onSelectMember={(id) => navigation.push('Analytics', { from, to, userId: id })}
         />
-      ) : (
-        <LoadingPlaceholder message={t('common.loadingHistory')} />
-      )}
+      </HistoryGate>
     </ScrollBody>
   );
 }

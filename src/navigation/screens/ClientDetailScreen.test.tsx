@@ -40,6 +40,43 @@ test('the screen shows hours and revenue for this month, last month and all time
   expect(screen.getByLabelText('All time, 6:00, €520.00')).toBeOnTheScreen();
 });
 
+test("a period's row opens its entries with the same total", async () => {
+  await openClient();
+
+  await pressButton('This month, 2:00, €200.00');
+
+  expect(screen.getByText('fix nav bug')).toBeOnTheScreen();
+  expect(screen.getByText('2:00 · €200.00')).toBeOnTheScreen();
+});
+
+test("an unbilled project's row opens only the entries after the billed date", async () => {
+  await openClient({ billed_through: '2026-11-30' });
+
+  await pressButton('Website, 5:00, €440.00');
+
+  expect(screen.getByText('5:00 · €440.00')).toBeOnTheScreen();
+});
+
+test('the rate row names a rate that starts in the future', async () => {
+  const scheduledPeriod = { effective_from: parseTime('00:00', '2027-02-01'), amount: 110 };
+  await renderApp({
+    clients: [buildClient()],
+    rates: [buildRate('client1', null, { hourly_rate: [...RATE_HISTORY, scheduledPeriod] })],
+  });
+
+  await navigateTo('ClientDetail', { clientId: 'client1' });
+
+  expect(screen.getByText('€110.00/h from 1 Feb 2027')).toBeOnTheScreen();
+});
+
+test('archiving first says what is still unbilled', async () => {
+  await openClient({ billed_through: '2026-12-31' });
+
+  await pressButton('Archive client');
+
+  expect(screen.getByText(/^This client still has €200.00 unbilled/)).toBeOnTheScreen();
+});
+
 test('marking last month as billed leaves only this month unbilled', async () => {
   await openClient();
 
@@ -60,7 +97,7 @@ test('Share sends the unbilled summary as text', async () => {
 
   expect(share).toHaveBeenCalledWith({
     message:
-      'Unbilled time for Northwind\n1 Dec 2026 to 4 Jan 2027\n\n' +
+      'Unbilled time for Northwind\n1 Dec 2026 – 4 Jan 2027\n\n' +
       'Website: 5:00 · €440.00\n\nTotal: 5:00 · €440.00',
   });
 });

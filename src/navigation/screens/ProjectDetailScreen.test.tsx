@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildProjectEntry } from '../../../test/support/changeContext';
 import {
@@ -10,6 +10,7 @@ import {
   parseTime,
 } from '../../../test/support/documents';
 import {
+  advanceTime,
   navigateTo,
   pressButton,
   pressControl,
@@ -46,7 +47,7 @@ describe('figures', () => {
   test('acceptance 9: a price of 1,000 with 20 h at a cost of 30 shows a rate of 50 and a profit of 400', async () => {
     await openProject({ ...FIXED_PRICE, timeEntries: [buildProjectEntry('2027-01-04T02:00', 20)] });
 
-    expect(screen.getByLabelText('Effective rate, €50.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Effective rate, €50.00/h')).toBeOnTheScreen();
     expect(screen.getByLabelText('Profit, €400.00')).toBeOnTheScreen();
   });
 
@@ -152,6 +153,17 @@ describe('todos', () => {
     expect(screen.getByRole('checkbox', { name: 'Filters' })).not.toBeChecked();
   });
 
+  test('the return key adds a todo and empties the field for the next one', async () => {
+    await openProject();
+    await typeText('New todo', 'Filters');
+
+    fireEvent(screen.getByLabelText('New todo'), 'submitEditing');
+    await advanceTime();
+
+    expect(screen.getByRole('checkbox', { name: 'Filters' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('New todo')).toHaveDisplayValue('');
+  });
+
   test('a row compares tracked time with the estimate', async () => {
     await openProject();
 
@@ -246,6 +258,21 @@ describe('archiving, moving and deleting', () => {
 
     expect(screen.getByText(/Revenue so far changes from €270.00 to €360.00/)).toBeOnTheScreen();
     expect(tables.projects.get('project1').client_id).toBe('client1');
+  });
+
+  test('moving to a client with a later billed date first says that the time stops being unbilled', async () => {
+    await openProject({
+      clients: [
+        buildClient(),
+        buildClient({ id: 'client2', name: 'Acme', billed_through: '2027-01-12' }),
+      ],
+      rates: [buildRate('project1', 90)],
+    });
+
+    await pressButton('Move to another client');
+    await pressControl('radio', 'Acme');
+
+    expect(screen.getByText(/The unbilled part changes from €270.00 to €0.00/)).toBeOnTheScreen();
   });
 
   test('moving entries first says what it does to revenue', async () => {

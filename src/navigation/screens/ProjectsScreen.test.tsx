@@ -10,12 +10,15 @@ import {
 } from '../../../test/support/documents';
 import {
   advanceTime,
+  navigateTo,
   openTab,
   pressButton,
   pressControl,
   renderApp,
   typeText,
 } from '../../../test/support/renderApp';
+import { buildProjectUpdate } from '../../domain/projects/projectChanges';
+import { navigationRef } from '../navigationRef';
 
 const CATALOG = {
   plan: 'solo_pro',
@@ -80,6 +83,30 @@ describe('the project list', () => {
     expect(tables.timeEntries.listRunning()).toMatchObject([
       { project_id: 'project2', billable: false },
     ]);
+  });
+
+  describe('under another screen', () => {
+    async function renameCoveredProject() {
+      const { store } = await openProjects(CATALOG);
+      await navigateTo('CsvImport');
+      await act(async () =>
+        store.getState().applyChanges([buildProjectUpdate('project2', { name: 'Logo' })]),
+      );
+    }
+
+    test('an edit does not render the list', async () => {
+      await renameCoveredProject();
+
+      expect(screen.getByText('Brand', { includeHiddenElements: true })).toBeOnTheScreen();
+    });
+
+    test('an edit shows after going back', async () => {
+      await renameCoveredProject();
+
+      await act(async () => navigationRef.goBack());
+
+      expect(screen.getByText('Logo')).toBeOnTheScreen();
+    });
   });
 
   test('a member sees assigned projects with hours only', async () => {
@@ -179,9 +206,31 @@ test("the client list shows this month's figures, the unbilled value and budget 
 
   await pressControl('radio', 'Clients');
 
-  const name =
-    'Northwind, 2:00 · €180.00 this month, €720.00 unbilled, 1 budget warning, 1 project';
+  const name = 'Northwind, 2:00 · €180.00 this month, €720.00 unbilled, 80% of budget: Website';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('the client list adds up the unbilled time of its clients', async () => {
+  await openProjects({
+    ...CATALOG,
+    rates: [buildRate('client1', 90), buildRate('client2', 50)],
+    timeEntries: [
+      ...CATALOG.timeEntries,
+      buildProjectEntry('2027-01-05T09:00', 1, { project_id: 'project2' }),
+    ],
+  });
+
+  await pressControl('radio', 'Clients');
+
+  expect(screen.getByLabelText('Unbilled, 9:00 · €770.00')).toBeOnTheScreen();
+});
+
+test('the client list shows unbilled hours for a client without a rate', async () => {
+  await openProjects({ ...CATALOG, rates: [] });
+
+  await pressControl('radio', 'Clients');
+
+  expect(screen.getByText('8:00 unbilled')).toBeOnTheScreen();
 });
 
 describe('the money settings', () => {

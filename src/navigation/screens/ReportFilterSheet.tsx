@@ -9,8 +9,7 @@ import { EmptyPlaceholder } from '../../components/UI/EmptyPlaceholder';
 import { OptionRow } from '../../components/UI/OptionRow';
 import { SearchField } from '../../components/UI/SearchField';
 import { Sheet } from '../../components/UI/Sheet';
-import { normalizeSearchText } from '../../domain/search/normalizeSearchText';
-import { includesAllTerms, parseSearchTerms } from '../../domain/search/searchTerms';
+import { matchesSearch } from '../../domain/projects/listQuery';
 import { useDerivedState } from '../../hooks/useDerivedState';
 import { usePromptReply } from '../../hooks/usePrompt';
 import type { RootScreenProps } from '../../types/routes';
@@ -26,10 +25,9 @@ export function ReportFilterSheet({ route }: RootScreenProps<'ReportFilter'>) {
     useCallback((state) => listFilterOptions(state, filterName, clientId), [filterName, clientId]),
   );
   const hasSearch = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
-  const terms = parseSearchTerms(query);
 
   function matchesQuery({ label, description = '' }: FilterOption): boolean {
-    return includesAllTerms(normalizeSearchText(`${label} ${description}`), terms);
+    return matchesSearch(`${label} ${description}`, query);
   }
 
   function renderOption({ id, label, description, color }: FilterOption) {

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/UI/Button';
 import { ChoiceChips } from '../../components/UI/ChoiceChips';
-import { DateTimeField } from '../../components/UI/DateTimeField';
+import { IsoDateField } from '../../components/UI/IsoDateField';
 import { SectionHeading } from '../../components/UI/SectionHeading';
 import { Sheet } from '../../components/UI/Sheet';
 import { RANGE_PRESETS, findPreset, getPresetRange } from '../../domain/reports/dateRanges';
 import { isReportDate } from '../../domain/reports/reportFilter';
-import { formatIsoDate, getDayRange } from '../../domain/time/days';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
 import { usePromptReply } from '../../hooks/usePrompt';
@@ -52,13 +51,12 @@ export function ReportRangeSheet({ route }: RootScreenProps<'ReportRange'>) {
       <SectionHeading title={t('reportRange.custom')} />
       <View style={styles.fields}>
         {EDGES.map((edge) => (
-          <DateTimeField
+          <IsoDateField
             key={edge}
-            mode="date"
             label={t(`reportRange.${edge}`)}
-            value={getDayRange(range[edge]).start}
+            value={range[edge]}
             error={getError(edge)}
-            onChange={(timestamp) => setRange({ ...range, [edge]: formatIsoDate(timestamp) })}
+            onChange={(isoDate) => setRange({ ...range, [edge]: isoDate })}
             containerStyle={styles.field}
           />
         ))}

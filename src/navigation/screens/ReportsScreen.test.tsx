@@ -146,6 +146,19 @@ describe('Reports', () => {
     expect(screen.queryByText('checkout page')).toBeNull();
   });
 
+  test('the project filter orders numbered names as the project list does', async () => {
+    await openReports({
+      projects: [
+        buildProject({ name: 'Phase 10' }),
+        buildProject({ id: 'project2', name: 'Phase 2' }),
+      ],
+    });
+
+    await pressButton('Project, All projects');
+
+    expect(screen.getAllByText(/^Phase/)[0]).toHaveTextContent('Phase 2');
+  });
+
   test('an admin filters by member', async () => {
     await openReports(TEAM);
 

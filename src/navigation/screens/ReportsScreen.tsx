@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FocusedStoreScope } from '../../components/App/FocusedStoreScope';
 import { ExportButton } from '../../components/Csv/ExportButton';
+import { HistoryGate } from '../../components/Project/HistoryGate';
 import { FilterBar } from '../../components/Report/FilterBar';
 import { FilterButton } from '../../components/Report/FilterButton';
 import { selectHasMemberFilter } from '../../components/Report/filterOptions';
@@ -11,7 +12,6 @@ import { ReportSummary } from '../../components/Report/ReportSummary';
 import { useReportFilter } from '../../components/Report/useReportFilter';
 import { IconButton } from '../../components/UI/IconButton';
 import { ListRow } from '../../components/UI/ListRow';
-import { LoadingPlaceholder } from '../../components/UI/LoadingPlaceholder';
 import { ScreenLayout } from '../../components/UI/ScreenLayout';
 import { ScrollBody } from '../../components/UI/ScrollBody';
 import { TitleBar } from '../../components/UI/TitleBar';
@@ -28,7 +28,6 @@ export function ReportsScreen({
   const rootNavigation = useRootNavigation();
   const isAdmin = useAppStore(selectIsAdmin);
   const hasMemberFilter = useAppStore(selectHasMemberFilter);
-  const isHistoryLoaded = useAppStore((state) => state.isHistoryLoaded);
   const params = route.params ?? {};
   const filter = useReportFilter(params);
   const isFiltered = Boolean(params.clientId || params.projectId || params.userId);
@@ -75,7 +74,7 @@ export function ReportsScreen({
             />
           )}
         </FilterBar>
-        {isHistoryLoaded ? (
+        <HistoryGate>
           <FocusedStoreScope>
             <ReportSummary
               filter={filter}
@@ -83,9 +82,7 @@ export function ReportsScreen({
               onOpenEntries={openEntries}
             />
           </FocusedStoreScope>
-        ) : (
-          <LoadingPlaceholder message={t('common.loadingHistory')} />
-        )}
+        </HistoryGate>
         <ListRow
           icon="trending-up-outline"
           title={t('analytics.title')}
