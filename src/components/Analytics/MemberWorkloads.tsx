@@ -45,7 +45,7 @@ function WorkloadRow({ workload, maxMs, onPress }: WorkloadRowProps) {
   const { t } = useTranslation();
   const name = useAppStore((state) => getFilterLabel(state, 'userId', workload.userId));
   const details = [
-    t('analytics.billableDuration', { duration: formatHoursMinutes(workload.billableMs) }),
+    t('report.billableDuration', { duration: formatHoursMinutes(workload.billableMs) }),
     t('breakCompliance.violationCount', { count: workload.violationCount }),
   ];
   return (

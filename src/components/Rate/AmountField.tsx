@@ -32,7 +32,6 @@ export function AmountField({ hint, isHourly, ...textFieldProps }: AmountFieldPr
       hint={getHint()}
       inputMode="decimal"
       autoCorrect={false}
-      selectTextOnFocus
       accessory={<Typography color="textTertiary">{format.currency}</Typography>}
     />
   );

@@ -73,7 +73,7 @@ function TotalLine({ total }: { total: Totals }) {
     useTotalsText(total),
     isAdmin && total.isProvisional && t('report.provisional'),
     total.billableMs < total.workMs &&
-      t('report.billablePart', { duration: formatHoursMinutes(total.billableMs) }),
+      t('report.billableDuration', { duration: formatHoursMinutes(total.billableMs) }),
   ];
   return (
     <Typography weight="semibold" isTabular>

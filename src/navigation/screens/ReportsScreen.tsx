@@ -1,7 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { FocusedStoreScope } from '../../components/App/FocusedStoreScope';
 import { ExportButton } from '../../components/Csv/ExportButton';
 import { HistoryGate } from '../../components/Project/HistoryGate';
 import { FilterBar } from '../../components/Report/FilterBar';
@@ -75,13 +74,11 @@ export function ReportsScreen({
           )}
         </FilterBar>
         <HistoryGate>
-          <FocusedStoreScope>
-            <ReportSummary
-              filter={filter}
-              onClearFilters={isFiltered ? clearFilters : undefined}
-              onOpenEntries={openEntries}
-            />
-          </FocusedStoreScope>
+          <ReportSummary
+            filter={filter}
+            onClearFilters={isFiltered ? clearFilters : undefined}
+            onOpenEntries={openEntries}
+          />
         </HistoryGate>
         <ListRow
           icon="trending-up-outline"
