@@ -15,8 +15,9 @@ import {
   createAccount,
   createEmail,
   createEmulatorClient,
+  disconnectFromEmulators,
   seedDocuments,
-} from '../support/emulatorClient';
+} from '../support/emulatorAccounts';
 import { signInDevice, waitUntil } from '../support/emulatorDevice';
 import { callAs } from '../support/emulatorTeams';
 import { createMailInbox } from '../support/mailInbox';
@@ -70,7 +71,7 @@ async function changeInviteeRole(role) {
 async function listStoredPrivilegedValues() {
   await inviteeDevice.store.getState().flushStorage();
   const storedText = [...inviteeDevice.services.storage.values.values()].join();
-  return ['91.25', '37.75', 'Salary review', owner.user.email].filter((value) =>
+  return ['"amount":91.25', '"amount":37.75', 'Salary review', owner.user.email].filter((value) =>
     storedText.includes(value),
   );
 }
@@ -99,6 +100,7 @@ afterAll(async () => {
   await inbox.stop();
   await ownerDevice.shutDown();
   await inviteeDevice.shutDown();
+  await disconnectFromEmulators();
 });
 
 describe('after joining as an admin', () => {

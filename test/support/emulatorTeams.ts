@@ -2,7 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 
 import type { CallableContract } from '../../src/domain/callables/callable';
 import type { Services } from '../../src/services/services';
-import { createAccount } from './emulatorClient';
+import { createAccount } from './emulatorAccounts';
 
 /** The first call of each function also starts its runtime in the emulator. */
 export function callAs(
