@@ -1,9 +1,6 @@
 import { useOptionPicker } from '../../hooks/useChoice';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
-import { defineStyles } from '../../theme/useTheme';
-import { Icon, type IconName } from '../UI/Icon';
-import { Touchable } from '../UI/Touchable';
-import { Typography } from '../UI/Typography';
+import { DropdownChip } from '../UI/DropdownChip';
+import type { IconName } from '../UI/Icon';
 
 interface OptionButtonProps<T> {
   icon: IconName;
@@ -23,7 +20,6 @@ export function OptionButton<T extends string>({
   value,
   onChange,
 }: OptionButtonProps<T>) {
-  const styles = useStyles();
   const pickOption = useOptionPicker();
 
   async function handlePress() {
@@ -33,28 +29,6 @@ export function OptionButton<T extends string>({
   }
 
   return (
-    <Touchable
-      aria-label={`${title}, ${getLabel(value)}`}
-      onPress={handlePress}
-      style={styles.chip}
-    >
-      <Icon name={icon} size={16} />
-      <Typography variant="caption" weight="medium">
-        {getLabel(value)}
-      </Typography>
-    </Touchable>
+    <DropdownChip label={title} valueText={getLabel(value)} icon={icon} onPress={handlePress} />
   );
 }
-
-const useStyles = defineStyles((palette) => ({
-  chip: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    borderWidth: 1,
-    borderColor: palette.border,
-    borderRadius: RADII.pill,
-  },
-}));

@@ -15,9 +15,11 @@ export function ProjectGroupHeading({ group }: ProjectGroupHeadingProps) {
   return (
     <View style={styles.row}>
       <ClientLink client={group.client} />
-      <Typography variant="caption" color="textSecondary" isTabular style={styles.totals}>
-        {totalsText}
-      </Typography>
+      {group.month.workMs > 0 && (
+        <Typography variant="caption" color="textSecondary" isTabular style={styles.totals}>
+          {totalsText}
+        </Typography>
+      )}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { formatHoursMinutes } from '../time/formatHoursMinutes';
 import { MS_PER_HOUR } from '../time/units';
 import type { BreakRule } from './findBreakViolations';
 
-export type BreakRuleValues = Record<keyof BreakRule, string>;
+type BreakRuleValues = Record<keyof BreakRule, string>;
 
 const WHOLE_NUMBER_PATTERN = /^\d+$/;
 

@@ -1,25 +1,23 @@
-import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/UI/Button';
 import { Sheet } from '../../components/UI/Sheet';
 import { TextField } from '../../components/UI/TextField';
 import { Typography } from '../../components/UI/Typography';
-import {
-  breakRuleFormSchema,
-  getBreakRuleValues,
-  type BreakRuleValues,
-} from '../../domain/breaks/breakRuleForm';
-import { getChangedFields } from '../../domain/changes/editableFields';
+import { breakRuleFormSchema, getBreakRuleValues } from '../../domain/breaks/breakRuleForm';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { getFieldErrors } from '../../locales/validationMessages';
+import { useSheetForm } from '../../hooks/useSheetForm';
 
 const FIELDS = [
-  { name: 'break_rule_after_hours', textKey: 'afterHours', inputMode: 'decimal' },
-  { name: 'break_rule_min_break_min', textKey: 'minBreak', inputMode: 'numeric' },
+  // The hours can read 5:30, and a decimal keypad has no colon.
+  {
+    name: 'break_rule_after_hours',
+    textKey: 'afterHours',
+    keyboardType: 'numbers-and-punctuation',
+  },
+  { name: 'break_rule_min_break_min', textKey: 'minBreak', keyboardType: 'number-pad' },
 ] as const;
 
 export function BreakRuleSheet() {
@@ -27,26 +25,13 @@ export function BreakRuleSheet() {
   const closeRoute = useCloseRoute();
   const applyChanges = useApplyChanges();
   const workspace = useAppStore((state) => state.workspace);
-  const form = useFormik({
-    initialValues: getBreakRuleValues(workspace),
-    validate: (values) => getFieldErrors(breakRuleFormSchema, values),
-    onSubmit: handleSubmit,
+  const form = useSheetForm({
+    schema: breakRuleFormSchema,
+    getInitialValues: () => getBreakRuleValues(workspace),
+    onSave: ({ editedFields: fields }) =>
+      applyChanges([{ type: 'update', collection: 'workspaces', id: workspace.id, fields }]),
+    onSaved: closeRoute,
   });
-  const allowClose = useDiscardGuard(form.dirty);
-
-  async function handleSubmit(values: BreakRuleValues): Promise<void> {
-    const fields = breakRuleFormSchema
-      .partial()
-      .parse(getChangedFields(form.initialValues, values));
-    if (
-      !(await applyChanges([
-        { type: 'update', collection: 'workspaces', id: workspace.id, fields },
-      ]))
-    )
-      return;
-    allowClose();
-    closeRoute();
-  }
 
   return (
     <Sheet
@@ -55,18 +40,15 @@ export function BreakRuleSheet() {
       footer={<Button label={t('common.save')} onPress={form.submitForm} />}
     >
       <Typography color="textSecondary">{t('breakRule.explanation')}</Typography>
-      {FIELDS.map(({ name, textKey, inputMode }) => (
+      {FIELDS.map(({ name, textKey, keyboardType }) => (
         <TextField
           key={name}
           label={t(`breakRule.${textKey}`)}
           hint={t(`breakRule.${textKey}Hint`)}
-          error={
-            form.submitCount > 0 && form.errors[name] ? t(`breakRule.${textKey}Error`) : undefined
-          }
+          error={form.errors[name] ? t(`breakRule.${textKey}Error`) : undefined}
           value={form.values[name]}
-          inputMode={inputMode}
-          selectTextOnFocus
-          onChangeText={form.handleChange(name)}
+          keyboardType={keyboardType}
+          onChangeText={(text) => form.changeValues({ [name]: text })}
           onSubmitEditing={form.submitForm}
         />
       ))}

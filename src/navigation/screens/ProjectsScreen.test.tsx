@@ -85,6 +85,15 @@ describe('the project list', () => {
     ]);
   });
 
+  test('a double tap on the timer button leaves the timer running', async () => {
+    const { tables } = await openProjects(CATALOG);
+
+    await pressButton('Start timer for Brand');
+    await pressButton('Stop timer for Brand');
+
+    expect(tables.timeEntries.listRunning()).toHaveLength(1);
+  });
+
   describe('under another screen', () => {
     async function renameCoveredProject() {
       const { store } = await openProjects(CATALOG);
