@@ -2,7 +2,12 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DISABLED_OPACITY, SPACING } from '../../theme/tokens';
@@ -36,7 +41,8 @@ export function SwipeToDelete({
   const styles = useStyles();
   const { width } = useWindowDimensions();
 
-  // The list reuses this view for other entries.
+  // The list reuses this view for other entries, even during a swipe if sync removes the swiped one.
+  const swipedEntryId = useSharedValue(entryId);
   useLayoutEffect(() => offsetX.set(0), [entryId, offsetX]);
 
   function handleSlideOut() {
@@ -50,9 +56,11 @@ export function SwipeToDelete({
     .enabled(isEnabled)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => swipedEntryId.set(entryId))
     .onUpdate((event) => offsetX.set(Math.min(event.translationX, 0)))
     .onEnd((event, isReleased) => {
-      const shouldDelete = isReleased && event.translationX <= -DELETE_DISTANCE;
+      const shouldDelete =
+        isReleased && swipedEntryId.get() === entryId && event.translationX <= -DELETE_DISTANCE;
       offsetX.set(
         withTiming(shouldDelete ? -width : 0, SLIDE_TIMING, () => {
           if (shouldDelete) scheduleOnRN(handleSlideOut);

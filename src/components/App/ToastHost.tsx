@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
@@ -29,23 +30,24 @@ export function ToastHost({ backdrop }: ToastHostProps) {
   const { toasts, dismissToast } = useStore(useToastStore());
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   if (toasts.length === 0) return null;
 
   const left = (isWide ? SIDEBAR_WIDTH : 0) + SPACING.lg;
   const tabBarHeight = isWide ? 0 : TAB_BAR_HEIGHT;
-  // Clear of the floating buttons on a tab, and of the pinned actions of a sheet.
+  // Clear of the keyboard, of the floating buttons on a tab, and of the pinned actions of a sheet.
   const position = {
     tabs: {
       left,
-      bottom: bottom + tabBarHeight + SPACING.xl,
+      bottom: Math.max(bottom + tabBarHeight, keyboardHeight) + SPACING.xl,
       right: MAIN_ACTION_SIZE + SPACING.xxxl,
     },
-    screen: { left, bottom: bottom + SPACING.xl },
+    screen: { left, bottom: Math.max(bottom, keyboardHeight) + SPACING.xl },
     sheet: { top: top + SPACING.sm },
   }[backdrop];
 
   const region = (
-    <View style={[styles.region, position]}>
+    <View testID="toasts" style={[styles.region, position]}>
       <View style={styles.column}>
         {toasts.map((toast) => (
           <TimedToast key={toast.id} toast={toast} onDismiss={dismissToast} />

@@ -2,25 +2,28 @@ import { useCallback, useEffect } from 'react';
 
 import { REFRESH_PLAN } from '../../domain/callables/billing';
 import { useAppStoreApi } from '../../hooks/useAppStore';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOnForeground } from '../../hooks/useOnForeground';
 import { useServices } from '../../hooks/useServices';
 
 /**
- * Reports the device's purchase at launch and on foreground, so that the server can end an expired
- * one and apply one that was pending. After a failure the last known plan applies until the next check.
+ * Reports the device's purchase at launch, on foreground and on reconnect, so that the server can
+ * end an expired one and apply one that was pending or unconfirmed. After a failure the last known
+ * plan applies until the next check.
  */
 export function EntitlementMonitor() {
-  const { billing, callFunction, connectivity } = useServices();
+  const { billing, callFunction } = useServices();
+  const isOnline = useIsOnline();
   const store = useAppStoreApi();
 
   const checkEntitlement = useCallback(async () => {
-    if (!connectivity.isOnline()) return;
+    if (!isOnline) return;
     const [result] = await Promise.allSettled([billing.currentEntitlement()]);
     if (result.status === 'rejected') return;
     const receipt = result.value?.receipt ?? null;
     if (receipt === null && store.getState().workspace.plan === 'free') return;
     await callFunction(REFRESH_PLAN, { receipt });
-  }, [billing, callFunction, connectivity, store]);
+  }, [billing, callFunction, isOnline, store]);
 
   useEffect(() => {
     void checkEntitlement();

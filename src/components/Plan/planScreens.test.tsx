@@ -171,6 +171,20 @@ describe('the launch check', () => {
     expect(await listRefreshRequests({ plan: 'solo_pro' })).toEqual([{ receipt: null }]);
   });
 
+  test('runs on reconnect after an offline launch', async () => {
+    const services = createFakeServices();
+    services.connectivity.setOnline(false);
+    await renderApp({ services, plan: 'solo_pro' });
+
+    await act(async () => services.connectivity.setOnline(true));
+    await advanceTime();
+
+    expect(services.functions.calls).toContainEqual({
+      name: 'refreshPlan',
+      request: { receipt: null },
+    });
+  });
+
   test('reports a pending purchase that has been approved', async () => {
     const services = createFakeServices();
     services.billing.setNextOutcome('pending');

@@ -1,8 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { TEST_NOW, buildEntry, buildProject, parseTime } from '../../../test/support/documents';
+import {
+  TEST_NOW,
+  buildEntry,
+  buildProject,
+  listRecords,
+  parseTime,
+} from '../../../test/support/documents';
 import {
   advanceTime,
   openTab,
@@ -94,6 +101,32 @@ describe('rows', () => {
     await pressButton('Undo');
 
     expect(table.get(CALL.id)).toBeDefined();
+  });
+
+  test('Undo shows above an open keyboard', async () => {
+    const keyboardState = useKeyboardState();
+    const isVisible = jest.replaceProperty(keyboardState, 'isVisible', true);
+    jest.replaceProperty(keyboardState, 'height', 300);
+    await openAgenda();
+
+    await swipeRow(CALL, -150);
+    isVisible.restore();
+
+    expect(screen.getByTestId('toasts')).toHaveStyle({ bottom: 320 });
+  });
+
+  test('a swipe deletes nothing when its row is reused for another entry', async () => {
+    const { store, tables } = await renderApp({ timeEntries: [CALL] });
+    await openTab('Agenda');
+    getByGestureTestId(`swipe-${CALL.id}`).handlers.onStart();
+    const records = listRecords({ timeEntries: [{ ...CALL, deleted_at: 2 }, DESIGN] });
+    await act(() => store.getState().putDocuments(records));
+    await advanceTime();
+
+    getByGestureTestId(`swipe-${DESIGN.id}`).handlers.onEnd({ translationX: -150 }, true);
+    await advanceTime(300);
+
+    expect(tables.timeEntries.get(DESIGN.id)).toBeDefined();
   });
 
   test('a short swipe keeps the entry', async () => {
