@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import {
   getEndDayOffset,
@@ -90,7 +90,8 @@ export function EntryTimeFields({ values, errors, onChange }: EntryTimeFieldsPro
           returnKeyType="done"
           autoCapitalize="none"
           autoCorrect={false}
-          selectTextOnFocus
+          // Android selects again at its next layout, so a second digit could replace the first.
+          selectTextOnFocus={Platform.OS !== 'android'}
           onChangeText={handleDurationChange}
           containerStyle={styles.field}
         />
