@@ -22,8 +22,10 @@ export async function findProject(workspaceId: string, projectId: string): Promi
   return project?.workspace_id === workspaceId && project.deleted_at === null ? project : null;
 }
 
+/** Has no converter, which needs `synced_at`: the callers select only the fields that they use. */
 function buildProjectQuery(collection: 'timeEntries' | 'todos', project: Project) {
   return getCollection(collection)
+    .withConverter(null)
     .where('workspace_id', '==', project.workspace_id)
     .where('project_id', '==', project.id);
 }
