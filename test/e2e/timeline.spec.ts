@@ -185,6 +185,20 @@ test('a mouse moves a block without a long press', async ({ page }) => {
   await expect(block).toHaveAccessibleName('Design, No project, 10:30 to 11:30, 1:00');
 });
 
+test('a tap on a block sends no click to the editor that it opens', async ({ page }) => {
+  const { block } = await openWithEntry(page);
+  const clicks = await page.evaluateHandle(() => {
+    const events: Event[] = [];
+    document.addEventListener('click', (event) => events.push(event), { capture: true });
+    return events;
+  });
+
+  await block.tap();
+
+  await expect(page.getByRole('dialog')).toBeVisible();
+  expect(await clicks.evaluate((events) => events.length)).toBe(0);
+});
+
 test('the Enter key opens a focused block', async ({ page }) => {
   const { block } = await openWithEntry(page);
 

@@ -50,6 +50,13 @@ export function setViewportHeight(height: number): void {
   });
 }
 
+export async function scrollGridTo(y: number): Promise<void> {
+  fireEvent.scroll(screen.getByTestId('timeline-scroll-view'), {
+    nativeEvent: { contentOffset: { x: 0, y } },
+  });
+  await advanceTime(FRAME_DURATION_MS);
+}
+
 async function activateDrag(testId: string, origin: GridPoint) {
   setViewportHeight(WHOLE_DAY_HEIGHT);
   let pointer = origin;
@@ -64,6 +71,7 @@ async function activateDrag(testId: string, origin: GridPoint) {
       pointer = point;
       return emitState(State.ACTIVE);
     },
+    addFinger: () => emitGestureEvent(testId, { eventType: TOUCHES_DOWN, numberOfTouches: 2 }),
     release: () => emitState(State.END, State.ACTIVE),
     cancel: () => emitState(State.CANCELLED, State.ACTIVE),
   };
@@ -83,6 +91,17 @@ export async function dragAfterLongPress(origin: GridPoint, destination: GridPoi
   await drag.release();
 }
 
+/** Sends a first touch to the gesture `testId`. Returns false when that makes the gesture fail. */
+export function sendTouchDown(
+  testId: string,
+  point: GridPoint,
+  pointerType = PointerType.TOUCH,
+): boolean {
+  const stateChanges = jest.mocked(setGestureState).mockClear().mock.calls;
+  emitGestureEvent(testId, { eventType: TOUCHES_DOWN, changedTouches: [point], pointerType });
+  return stateChanges.every(([, state]) => state !== State.FAILED);
+}
+
 /** Drags without a long press. Resolves to false when the grid leaves the touch to the scroll view. */
 export async function dragDirectly(
   origin: GridPoint,
@@ -90,9 +109,7 @@ export async function dragDirectly(
   pointerType = PointerType.TOUCH,
 ): Promise<boolean> {
   const testId = 'timeline-direct-drag';
-  const stateChanges = jest.mocked(setGestureState).mockClear().mock.calls;
-  emitGestureEvent(testId, { eventType: TOUCHES_DOWN, changedTouches: [origin], pointerType });
-  if (stateChanges.some(([, state]) => state === State.FAILED)) return false;
+  if (!sendTouchDown(testId, origin, pointerType)) return false;
 
   const drag = await activateDrag(testId, origin);
   await drag.moveTo(destination);
@@ -117,13 +134,26 @@ export function swipeWeekStrip(translationX: number) {
   return fireGesture('week-strip-swipe', [{ translationX, velocityX: 0 }]);
 }
 
-export function pinchGrid({ x, y }: GridPoint, scale: number) {
+export function startPinch({ x, y }: GridPoint) {
+  const emit = (event: object) => emitGestureEvent('timeline-pinch', event);
   const allTouches = [
     { x, y: y - 50 },
     { x, y: y + 50 },
   ];
-  emitGestureEvent('timeline-pinch', { eventType: TOUCHES_DOWN, allTouches });
-  return fireGesture('timeline-pinch', [{ scale: 1 }, { scale: 1 }, { scale }, { scale }]);
+  emit({ eventType: TOUCHES_DOWN, allTouches, state: State.BEGAN });
+  emit({ state: State.ACTIVE, oldState: State.BEGAN, scale: 1 });
+  return {
+    scaleTo: (scale: number) => emit({ state: State.ACTIVE, scale }),
+    replaceFinger: () => emit({ eventType: TOUCHES_DOWN, allTouches, state: State.ACTIVE }),
+    release: () => emit({ state: State.END, oldState: State.ACTIVE }),
+  };
+}
+
+export async function pinchGrid(point: GridPoint, scale: number) {
+  const pinch = startPinch(point);
+  pinch.scaleTo(scale);
+  pinch.release();
+  await advanceTime(FRAME_DURATION_MS);
 }
 
 export async function performAccessibilityAction(name: RegExp | string, actionName: string) {

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { scrollTo } from 'react-native-reanimated';
 
@@ -10,15 +11,23 @@ import {
   getGridPoint,
   listEntryTimes,
   renderEntry,
+  sendTouchDown,
   setViewportHeight,
   startLongPress,
+  startPinch,
 } from '../../../test/support/timelineGestures';
 import { parseRange } from '../../../test/support/timeRanges';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
   selectionAsync: jest.fn(),
 }));
+
+const playNativeTick = Platform.select({
+  android: performAndroidHapticsAsync,
+  ios: selectionAsync,
+});
 
 function receiveRemoteEntry(store, entry) {
   return act(() => store.getState().putDocuments(listRecords({ timeEntries: [entry] })));
@@ -36,6 +45,26 @@ test.each(['timeline-direct-drag', 'timeline-long-press-drag', 'timeline-pinch',
   },
 );
 
+test('the long-press drag fails before a move alone could activate it', async () => {
+  await renderApp();
+
+  expect(getByGestureTestId('timeline-long-press-drag').config).toMatchObject({
+    failOffsetXEnd: 10,
+    failOffsetYEnd: 10,
+    minDist: 20,
+  });
+});
+
+test.each(['timeline-direct-drag', 'timeline-long-press-drag', 'timeline-swipe'])(
+  'the gesture %s refuses a finger that lands during a pinch',
+  async (testId) => {
+    await renderEntry();
+    startPinch(getGridPoint('09:30'));
+
+    expect(sendTouchDown(testId, getGridPoint('10:00', { position: 0.5 }))).toBe(false);
+  },
+);
+
 describe('during a drag', () => {
   test('the preview follows the snapped range, and an outline stays at the old position', async () => {
     await renderEntry();
@@ -50,13 +79,13 @@ describe('during a drag', () => {
   test('each snap plays one haptic, and a move within a step plays none', async () => {
     await renderEntry();
     const drag = await startLongPress(getGridPoint('09:30'));
-    jest.mocked(selectionAsync).mockClear();
+    jest.mocked(playNativeTick).mockClear();
 
     await drag.moveTo(getGridPoint('09:35'));
     await drag.moveTo(getGridPoint('09:36'));
     await drag.moveTo(getGridPoint('09:40'));
 
-    expect(selectionAsync).toHaveBeenCalledTimes(2);
+    expect(playNativeTick).toHaveBeenCalledTimes(2);
   });
 
   test('a drag of several moves writes to storage once', async () => {
@@ -77,6 +106,17 @@ describe('during a drag', () => {
 
     await drag.moveTo(getGridPoint('11:00'));
     await drag.cancel();
+
+    expect(tables.timeEntries.list()).toEqual([entry]);
+  });
+
+  test('a second finger cancels a long-press drag', async () => {
+    const { entry, tables } = await renderEntry();
+    const drag = await startLongPress(getGridPoint('09:30'));
+    await drag.moveTo(getGridPoint('11:00'));
+
+    drag.addFinger();
+    await drag.release();
 
     expect(tables.timeEntries.list()).toEqual([entry]);
   });
@@ -110,6 +150,39 @@ describe('during a drag', () => {
     expect(tables.timeEntries.list()).toMatchObject([
       { ...parseRange('11:00', '12:00'), description: 'Remote' },
     ]);
+  });
+
+  test('a resize of the end keeps a start that another device changed meanwhile', async () => {
+    const { entry, store, tables } = await renderEntry();
+    const drag = await startLongPress(getGridPoint('09:58', { position: 0.5 }));
+    await drag.moveTo(getGridPoint('10:28', { position: 0.5 }));
+
+    await receiveRemoteEntry(store, { ...entry, ...parseRange('08:00', '10:00'), updated_at: 2 });
+    await drag.release();
+
+    expect(listEntryTimes(tables)).toEqual(['08:00-10:30']);
+  });
+
+  test('a timer that another device stops while its start is dragged stays stopped', async () => {
+    const { entry, store, tables } = await renderEntry({ end: null });
+    const drag = await startLongPress(getGridPoint('09:30'));
+    await drag.moveTo(getGridPoint('09:00'));
+
+    await receiveRemoteEntry(store, { ...entry, ...parseRange('09:00', '14:00'), updated_at: 2 });
+    await drag.release();
+
+    expect(listEntryTimes(tables)).toEqual(['08:30-14:00']);
+  });
+
+  test('a move saves the previewed times after another device changed the end', async () => {
+    const { entry, store, tables } = await renderEntry();
+    const drag = await startLongPress(getGridPoint('09:30'));
+    await drag.moveTo(getGridPoint('11:30'));
+
+    await receiveRemoteEntry(store, { ...entry, ...parseRange('09:00', '10:30'), updated_at: 2 });
+    await drag.release();
+
+    expect(listEntryTimes(tables)).toEqual(['11:00-12:00']);
   });
 
   test('releasing an entry that another device deleted says so', async () => {

@@ -18,7 +18,7 @@ interface GridGestures {
  * Composes every gesture of the grid. The first to activate cancels the others and the scroll
  * view, and a scroll that starts first cancels them all. The thresholds give this priority:
  *
- * 1. Pinch: the first move of two fingers.
+ * 1. Pinch: a second finger.
  * 2. Direct drag: 5 dp vertically from a grip, a handle or the selected block.
  * 3. Native scroll: 8 or 10 dp vertically from anywhere else.
  * 4. Swipe: 16 dp horizontally.
@@ -26,5 +26,7 @@ interface GridGestures {
  * 6. Tap: a release before any of those.
  */
 export function composeGridGestures({ pinch, drags, swipe, tap }: GridGestures): ComposedGesture {
-  return Gesture.Race(pinch, ...drags, swipe, tap);
+  // A browser delivers a touch in this order. A gesture that the pinch had already cancelled
+  // would take the second finger for a new touch.
+  return Gesture.Race(...drags, swipe, tap, pinch);
 }

@@ -17,6 +17,11 @@ export function useBrowserInput(
       if (isClaimed && event.cancelable) event.preventDefault();
     }
 
+    function handleTouchEnd(event: TouchEvent) {
+      // The click that follows a tap would press a control of the sheet that the tap has opened.
+      if (event.cancelable) event.preventDefault();
+    }
+
     function handleClick({ detail: clickCount, target }: MouseEvent) {
       // A key or a screen reader clicks without a pointer, which the tap gesture never sees.
       if (clickCount > 0 || !(target instanceof HTMLButtonElement)) return;
@@ -28,9 +33,11 @@ export function useBrowserInput(
     }
 
     element.addEventListener('touchmove', handleTouchMove, { passive: false });
+    element.addEventListener('touchend', handleTouchEnd);
     element.addEventListener('click', handleClick);
     return () => {
       element.removeEventListener('touchmove', handleTouchMove);
+      element.removeEventListener('touchend', handleTouchEnd);
       element.removeEventListener('click', handleClick);
     };
   }, [scrollView, isDragging, findTapTarget]);

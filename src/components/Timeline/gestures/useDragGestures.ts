@@ -27,7 +27,11 @@ function useDragValues(): DragValues {
   );
 }
 
-function createDirectDrag(controller: DragController, { touchOrigin }: DragValues): PanGesture {
+function createDirectDrag(
+  controller: DragController,
+  { touchOrigin }: DragValues,
+  { isPinching }: GridViewport,
+): PanGesture {
   const { hasDirectTarget, startDrag, movePointer, cancelDrag, endDrag } = controller;
   return Gesture.Pan()
     .withTestId('timeline-direct-drag')
@@ -39,7 +43,8 @@ function createDirectDrag(controller: DragController, { touchOrigin }: DragValue
       cancelDrag();
       // A mouse scrolls with its wheel, so it drags anywhere without a long press.
       if (pointerType === PointerType.MOUSE) return;
-      if (!changedTouches.some((touch) => hasDirectTarget(touch))) stateManager.fail();
+      const hasTarget = changedTouches.some((touch) => hasDirectTarget(touch));
+      if (!hasTarget || isPinching.get()) stateManager.fail();
     })
     .onBegin(({ x, y, absoluteY }) => touchOrigin.set({ x, y, absoluteY }))
     .onStart(({ absoluteY }) => {
@@ -50,13 +55,23 @@ function createDirectDrag(controller: DragController, { touchOrigin }: DragValue
     .onEnd((_event, isReleased) => endDrag(isReleased));
 }
 
-function createLongPressDrag({ startDrag, movePointer, endDrag }: DragController): PanGesture {
+/**
+ * On iOS, a move of exactly 10 dp activates a long-press pan unless `minDistance` is larger, and
+ * `maxPointers` does not cancel an active one.
+ */
+function createLongPressDrag(controller: DragController, { isPinching }: GridViewport): PanGesture {
+  const { startDrag, movePointer, cancelDrag, endDrag } = controller;
   return Gesture.Pan()
     .withTestId('timeline-long-press-drag')
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_DURATION_MS)
+    .minDistance(2 * MAX_PRESS_DISTANCE)
     .failOffsetX([-MAX_PRESS_DISTANCE, MAX_PRESS_DISTANCE])
     .failOffsetY([-MAX_PRESS_DISTANCE, MAX_PRESS_DISTANCE])
+    .onTouchesDown(({ numberOfTouches }, stateManager) => {
+      if (isPinching.get()) stateManager.fail();
+      if (numberOfTouches > 1) cancelDrag();
+    })
     .onStart(({ x, y, absoluteY }) => startDrag({ x, y, absoluteY }, true))
     .onUpdate(({ absoluteY }) => movePointer(absoluteY))
     .onEnd((_event, isReleased) => endDrag(isReleased));
@@ -92,8 +107,11 @@ export function useDragGestures(
   );
 
   const dragGestures = useMemo(
-    () => [createDirectDrag(controller, dragValues), createLongPressDrag(controller)],
-    [controller, dragValues],
+    () => [
+      createDirectDrag(controller, dragValues, viewport),
+      createLongPressDrag(controller, viewport),
+    ],
+    [controller, dragValues, viewport],
   );
   return { dragValues, dragGestures };
 }

@@ -20,6 +20,8 @@ export interface GridViewport {
   height: SharedValue<number>;
   /** True from a drag's activation to its release. */
   isDragging: SharedValue<boolean>;
+  /** Android offers a finger that lands during a pinch to every other gesture, as a new touch. */
+  isPinching: SharedValue<boolean>;
 }
 
 export function useGridViewport(): GridViewport {
@@ -32,8 +34,9 @@ export function useGridViewport(): GridViewport {
   const width = useSharedValue(windowSize.width);
   const height = useSharedValue(windowSize.height);
   const isDragging = useSharedValue(false);
+  const isPinching = useSharedValue(false);
   return useMemo(
-    () => ({ scrollView, scrollOffset, pixelsPerHour, width, height, isDragging }),
-    [scrollView, scrollOffset, pixelsPerHour, width, height, isDragging],
+    () => ({ scrollView, scrollOffset, pixelsPerHour, width, height, isDragging, isPinching }),
+    [scrollView, scrollOffset, pixelsPerHour, width, height, isDragging, isPinching],
   );
 }

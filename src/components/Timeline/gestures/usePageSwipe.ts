@@ -12,7 +12,7 @@ const SETTLE_ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 /** Returns the gesture that pages from `pageIndex`. `onPageChange` must have a stable identity. */
 export function usePageSwipe(
-  { width }: GridViewport,
+  { width, isPinching }: GridViewport,
   pageIndex: number,
   onPageChange: (pageIndex: number) => void,
 ) {
@@ -29,6 +29,9 @@ export function usePageSwipe(
         .maxPointers(1)
         .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
         .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+        .onTouchesDown((_event, stateManager) => {
+          if (isPinching.get()) stateManager.fail();
+        })
         .onStart(() => {
           originPosition.set(swipePosition.get() ?? pageIndex);
           scheduleOnRN(markSwiped);
@@ -43,7 +46,7 @@ export function usePageSwipe(
           swipePosition.set(withTiming(pageIndex + step, SETTLE_ANIMATION));
           if (step !== 0) scheduleOnRN(onPageChange, pageIndex + step);
         }),
-    [markSwiped, onPageChange, originPosition, pageIndex, swipePosition, width],
+    [isPinching, markSwiped, onPageChange, originPosition, pageIndex, swipePosition, width],
   );
 
   // The swipe is over when both the animation and React have reached the new page.

@@ -13,6 +13,7 @@ export function usePinchZoom({
   scrollView,
   scrollOffset,
   pixelsPerHour,
+  isPinching,
 }: GridViewport): PinchGesture {
   const [, saveZoom] = usePreference(ZOOM_PREFERENCE);
   const origin = useSharedValue<(ZoomState & { focalY: number }) | null>(null);
@@ -21,19 +22,19 @@ export function usePinchZoom({
     () =>
       Gesture.Pinch()
         .withTestId('timeline-pinch')
-        .onTouchesDown(({ allTouches }) => {
+        .onTouchesDown(({ allTouches, state }, stateManager) => {
           const [first, second] = allTouches;
-          if (!first || !second || allTouches.length > 2) return;
+          // A native pinch stays active, and keeps its `scale`, when a finger lifts and returns.
+          if (!first || !second || state === State.ACTIVE) return;
           origin.set({
             pixelsPerHour: pixelsPerHour.get(),
             scrollOffset: scrollOffset.get(),
             focalY: (first.y + second.y) / 2,
           });
+          // The scroll view and the long press would reach their thresholds before the pinch.
+          stateManager.activate();
         })
-        .onTouchesMove(({ numberOfTouches, state }, stateManager) => {
-          // A vertical pinch would reach the scroll view's threshold before its own.
-          if (numberOfTouches === 2 && state !== State.ACTIVE) stateManager.activate();
-        })
+        .onStart(() => isPinching.set(true))
         .onUpdate(({ scale }) => {
           const start = origin.get();
           if (!start) return;
@@ -41,7 +42,10 @@ export function usePinchZoom({
           pixelsPerHour.set(zoomed.pixelsPerHour);
           scrollTo(scrollView, 0, zoomed.scrollOffset, false);
         })
-        .onEnd(() => scheduleOnRN(saveZoom, pixelsPerHour.get())),
-    [origin, pixelsPerHour, saveZoom, scrollOffset, scrollView],
+        .onEnd(() => {
+          isPinching.set(false);
+          scheduleOnRN(saveZoom, pixelsPerHour.get());
+        }),
+    [isPinching, origin, pixelsPerHour, saveZoom, scrollOffset, scrollView],
   );
 }
