@@ -1,18 +1,21 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { BackHandler, Platform, View, useWindowDimensions } from 'react-native';
 
-import { isFinishedEntry, type TimeEntry } from '../../domain/documents/timeEntry';
-import { findDefaultSplitTime } from '../../domain/timeline/entryActions';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { TimeEntry } from '../../domain/documents/timeEntry';
+import { useChoice } from '../../hooks/useChoice';
 import { SPACING } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
-import { useRewriteDisabledReason } from '../Rewrite/useRewriteDisabledReason';
-import { useRewriteEntry } from '../Rewrite/useRewriteEntry';
-import { WEEK_SELECTOR_HEIGHT } from './gridDimensions';
+import { useStableCallback } from './gestures/useStableCallback';
+import { MAX_GRID_FONT_SCALE, WEEK_SELECTOR_HEIGHT } from './gridDimensions';
 import { ToolbarAction } from './ToolbarAction';
-import { useSelectionActions } from './useSelectionActions';
+import { useToolbarActions } from './useToolbarActions';
+
+/** The average width that keeps neighbouring labels apart at the default text size. */
+const ACTION_WIDTH = 51;
+/** More and Delete. */
+const FIXED_ACTION_COUNT = 2;
 
 interface BlockToolbarProps {
   entry: TimeEntry;
@@ -20,13 +23,27 @@ interface BlockToolbarProps {
   onSelect: (entryId: string | null) => void;
 }
 
+/** The actions on the selected block. Those that do not fit move into a list behind More. */
 export function BlockToolbar({ entry, date, onSelect }: BlockToolbarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useRootNavigation();
-  const actions = useSelectionActions(date, onSelect);
-  const rewriteEntry = useRewriteEntry();
-  const rewriteDisabledReason = useRewriteDisabledReason([entry]);
+  const { width, fontScale } = useWindowDimensions();
+  const askChoice = useChoice();
+  const { editActions, deleteAction } = useToolbarActions(entry, date, onSelect);
+  const capacity = Math.floor(width / (ACTION_WIDTH * Math.min(fontScale, MAX_GRID_FONT_SCALE)));
+  const visibleCount =
+    editActions.length < capacity ? editActions.length : capacity - FIXED_ACTION_COUNT;
+  const overflowActions = editActions.slice(visibleCount).filter(({ isDisabled }) => !isDisabled);
+
+  // Uses the latest actions, because sync may change the entry while the list is open.
+  const runAction = useStableCallback((text: string | undefined) =>
+    editActions.find((action) => action.text === text)?.onPress(),
+  );
+
+  async function handleMore() {
+    const choices = overflowActions.map(({ text, label = text }) => ({ value: text, label }));
+    runAction(await askChoice({ title: t('timeline.actions.moreActions'), choices }));
+  }
 
   // Android's back button ends the selection before it leaves the app.
   useFocusEffect(
@@ -42,53 +59,18 @@ export function BlockToolbar({ entry, date, onSelect }: BlockToolbarProps) {
 
   return (
     <View role="toolbar" aria-label={t('timeline.actions.toolbar')} style={styles.toolbar}>
-      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.actions}>
-        {isFinishedEntry(entry) && (
-          <>
-            <ToolbarAction
-              icon="play-outline"
-              text={t('timeline.actions.continue')}
-              onPress={() => actions.continueEntry(entry)}
-            />
-            <ToolbarAction
-              icon="cut-outline"
-              text={t('timeline.actions.split')}
-              isDisabled={findDefaultSplitTime(entry) === null}
-              onPress={() => navigation.navigate('SplitEntry', { entryId: entry.id })}
-            />
-            <ToolbarAction
-              icon="copy-outline"
-              text={t('timeline.actions.duplicate')}
-              onPress={() => actions.duplicateEntry(entry)}
-            />
-            <ToolbarAction
-              icon="calendar-number-outline"
-              text={t('timeline.actions.move')}
-              label={t('timeline.actions.moveToDay')}
-              onPress={() => actions.moveToDay(entry)}
-            />
-          </>
-        )}
+      {editActions.slice(0, visibleCount).map((action, index) => (
+        <ToolbarAction key={index} {...action} />
+      ))}
+      {overflowActions.length > 0 && (
         <ToolbarAction
-          icon={entry.is_break ? 'briefcase-outline' : 'cafe-outline'}
-          text={t(entry.is_break ? 'timeline.actions.work' : 'timeline.actions.break')}
-          label={t(entry.is_break ? 'timeline.actions.markWork' : 'timeline.actions.markBreak')}
-          onPress={() => actions.toggleBreak(entry)}
+          icon="ellipsis-horizontal"
+          text={t('timeline.actions.more')}
+          label={t('timeline.actions.moreActions')}
+          onPress={handleMore}
         />
-        <ToolbarAction
-          icon="sparkles-outline"
-          text={rewriteDisabledReason?.shortText ?? t('timeline.actions.rewrite')}
-          label={rewriteDisabledReason?.text}
-          isDisabled={rewriteDisabledReason !== null}
-          onPress={() => rewriteEntry(entry)}
-        />
-        <ToolbarAction
-          icon="trash-outline"
-          text={t('common.delete')}
-          color="dangerText"
-          onPress={() => actions.deleteEntry(entry)}
-        />
-      </ScrollView>
+      )}
+      <ToolbarAction {...deleteAction} />
     </View>
   );
 }
@@ -96,8 +78,9 @@ export function BlockToolbar({ entry, date, onSelect }: BlockToolbarProps) {
 const useStyles = defineStyles((palette) => ({
   toolbar: {
     height: WEEK_SELECTOR_HEIGHT - SPACING.sm,
+    flexDirection: 'row',
     marginBottom: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     backgroundColor: palette.surfaceMuted,
   },
-  actions: { flexGrow: 1 },
 }));

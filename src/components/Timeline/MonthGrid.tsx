@@ -18,6 +18,9 @@ import { Typography } from '../UI/Typography';
 import { DateBadge } from './DateBadge';
 import { MAX_COMPACT_FONT_SCALE } from './gridDimensions';
 
+/** Holds the dot directly under its number, so that it cannot be read as part of the next row. */
+const BADGE_DIAMETER = 40;
+
 interface MonthGridProps {
   /** The first date of the month. */
   month: string;
@@ -38,6 +41,7 @@ export function MonthGrid({ month, selectedDate, onSelect }: MonthGridProps) {
 
   function renderDate(date: string) {
     const dateLabel = formatDate(date, 'weekdayDayMonthYear');
+    const isSelected = date === selectedDate;
     const isTracked = trackedDates.has(date);
     return (
       <Touchable
@@ -45,17 +49,21 @@ export function MonthGrid({ month, selectedDate, onSelect }: MonthGridProps) {
         aria-label={
           isTracked ? t('timeline.monthPicker.trackedDay', { date: dateLabel }) : dateLabel
         }
-        aria-selected={date === selectedDate}
+        aria-selected={isSelected}
         onPress={() => onSelect(date)}
         style={styles.cell}
       >
         <DateBadge
           date={date}
-          isSelected={date === selectedDate}
+          isSelected={isSelected}
           isToday={date === today}
           color={getMonthStartDate(date) === month ? 'text' : 'textTertiary'}
-        />
-        {isTracked && <View style={styles.dot} />}
+          diameter={BADGE_DIAMETER}
+        >
+          {isTracked && (
+            <View testID="tracked-dot" style={[styles.dot, isSelected && styles.selectedDot]} />
+          )}
+        </DateBadge>
       </Touchable>
     );
   }
@@ -90,6 +98,19 @@ const useStyles = defineStyles((palette) => ({
   grid: { marginHorizontal: -18 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, marginBottom: SPACING.sm },
-  cell: { flex: 1, height: MIN_TOUCH_SIZE + SPACING.xs, alignItems: 'center', gap: 1 },
-  dot: { width: 5, height: 5, borderRadius: RADII.pill, backgroundColor: palette.success },
+  cell: {
+    flex: 1,
+    height: MIN_TOUCH_SIZE + SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dot: {
+    position: 'absolute',
+    bottom: 4,
+    width: 5,
+    height: 5,
+    borderRadius: RADII.pill,
+    backgroundColor: palette.success,
+  },
+  selectedDot: { backgroundColor: palette.onPrimary },
 }));

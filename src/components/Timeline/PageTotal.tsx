@@ -11,6 +11,10 @@ interface PageTotalProps {
   page: TimelinePage;
 }
 
+function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** The worked time of the open day or week, with its breaks beside it. */
 export function PageTotal({ page }: PageTotalProps) {
   const { t } = useTranslation();
@@ -34,7 +38,7 @@ export function PageTotal({ page }: PageTotalProps) {
       <Typography weight="semibold" isTabular>
         {workTotal}
       </Typography>{' '}
-      {[t('timeline.tracked'), ...breakLabels].join(' · ')}
+      {[t('timeline.tracked'), ...breakLabels.map(preventWrapping)].join(' · ')}
     </Typography>
   );
 }

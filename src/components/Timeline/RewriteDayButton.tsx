@@ -7,7 +7,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { AppState } from '../../store/appState';
 import { selectOwnEntries } from '../../store/selectors';
 import { useRewriteAll } from '../Rewrite/useRewriteAll';
-import { IconButton } from '../UI/IconButton';
+import { HeaderPill } from './HeaderPill';
 
 interface RewriteDayButtonProps {
   day: TimeRange;
@@ -30,7 +30,8 @@ export function RewriteDayButton({ day }: RewriteDayButtonProps) {
   );
   if (!hasDescriptions) return null;
   return (
-    <IconButton
+    <HeaderPill
+      text={t('timeline.actions.rewrite')}
       icon="sparkles-outline"
       label={t(isOnline ? 'timeline.rewriteDay' : 'rewrite.needsConnection')}
       isDisabled={!isOnline}

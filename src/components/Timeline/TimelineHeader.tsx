@@ -95,11 +95,11 @@ export function TimelineHeader({
           <ConnectionTag />
         </View>
         {onEndSelection ? (
-          <HeaderPill label={t('common.done')} onPress={onEndSelection} />
+          <HeaderPill text={t('common.done')} onPress={onEndSelection} />
         ) : (
           <>
             {!showsToday && (
-              <HeaderPill label={t('timeline.today')} onPress={() => onDateChange(today)} />
+              <HeaderPill text={t('timeline.today')} onPress={() => onDateChange(today)} />
             )}
             {!isWeek && <RewriteDayButton day={page.range} />}
           </>

@@ -7,7 +7,7 @@ import { Touchable } from '../UI/Touchable';
 import { Typography } from '../UI/Typography';
 import { MAX_GRID_FONT_SCALE } from './gridDimensions';
 
-interface ToolbarActionProps {
+export interface ToolbarActionProps {
   icon: IconName;
   text: string;
   /** The full name for screen readers, when `text` is abbreviated. */

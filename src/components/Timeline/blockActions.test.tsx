@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildEntry, buildProject } from '../../../test/support/documents';
 import { pressButton, renderApp } from '../../../test/support/renderApp';
@@ -65,6 +66,39 @@ describe('actions on the selected block', () => {
     expect(
       screen.getByRole('button', { name: 'Design, Website, 10:00 to 11:00, 1:00' }),
     ).toBeVisible();
+  });
+
+  describe('in a narrow window', () => {
+    const defaultWindow = Dimensions.get('window');
+    const setWindow = (overrides) => Dimensions.set({ window: { ...defaultWindow, ...overrides } });
+    const getToolbar = () => screen.getByLabelText('Actions for the selected entry');
+
+    afterAll(() => setWindow({}));
+
+    test.each([
+      [360, 1, 7],
+      [320, 1, 6],
+      [320, 2, 4],
+    ])(
+      'at width %d and font scale %d the toolbar has %d buttons',
+      async (width, fontScale, expectedCount) => {
+        setWindow({ width, fontScale });
+
+        await renderSelectedEntry();
+
+        expect(within(getToolbar()).getAllByRole('button')).toHaveLength(expectedCount);
+      },
+    );
+
+    test('More runs an action that does not fit', async () => {
+      setWindow({ width: 320, fontScale: 1 });
+      const tables = await renderSelectedEntry();
+
+      await pressButton('More actions');
+      await pressButton('Mark as break');
+
+      expect(tables.timeEntries.list()).toMatchObject([{ is_break: true }]);
+    });
   });
 
   test('Split divides the entry at the chosen time', async () => {
