@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { formatTimeOfDay } from '../domain/drag/dragLabel';
+
 /** For a browser, where expo-localization reports no clock format. */
 function inferIs24HourClock(): boolean {
   const format = new Intl.DateTimeFormat(getLocales()[0].languageTag, { hour: 'numeric' });
@@ -28,7 +30,7 @@ export function uses24HourClock(): boolean {
 }
 
 export function formatClockTime(timestamp: number): string {
-  return dayjs(timestamp).format(IS_24_HOUR_CLOCK ? 'HH:mm' : 'h:mm A');
+  return formatTimeOfDay(timestamp, IS_24_HOUR_CLOCK);
 }
 
 /** `date` is a timestamp or a YYYY-MM-DD date. */

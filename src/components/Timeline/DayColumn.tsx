@@ -1,4 +1,5 @@
 import { memo, useEffect, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { layoutEvents } from '../../domain/calendars/layoutEvents';
 import { getDayRange } from '../../domain/time/days';
@@ -12,6 +13,8 @@ import { getBlockAppearance } from './blockText';
 import { EntryBlock, type EntryBlockProps } from './EntryBlock';
 import { GapLabel } from './GapLabel';
 import type { DragValues } from './gestures/dragTypes';
+import type { GridViewport } from './gestures/useGridViewport';
+import { getWidthInCharacters } from './gridDimensions';
 import { NowLine } from './NowLine';
 import { RunningBlock } from './RunningBlock';
 import { SelectionFrame } from './SelectionFrame';
@@ -22,6 +25,8 @@ interface DayColumnProps {
   /** False for a neighbouring day, which only a swipe reveals. */
   isCurrent: boolean;
   selectedId: string | null;
+  gridWidth: number;
+  viewport: GridViewport;
   dragValues: DragValues;
   onBlockAction: EntryBlockProps['onAction'];
   onFillGap: (range: TimeRange) => void;
@@ -33,12 +38,15 @@ export const DayColumn = memo(function DayColumn({
   date,
   isCurrent,
   selectedId,
+  gridWidth,
+  viewport,
   dragValues,
   onBlockAction,
   onFillGap,
   onOpenEvent,
 }: DayColumnProps) {
   const { scheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const events = useUntrackedEvents(getDayRange(date));
   const {
     day,
@@ -84,6 +92,8 @@ export const DayColumn = memo(function DayColumn({
             {...block}
             day={day}
             project={project}
+            widthInCharacters={getWidthInCharacters(block.columnCount, gridWidth, fontScale)}
+            viewport={viewport}
             onAction={onBlockAction}
           />
         );

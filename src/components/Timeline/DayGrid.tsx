@@ -1,4 +1,5 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { listUntrackedEvents } from '../../domain/calendars/eventChanges';
 import { layoutEvents, type EventBlock } from '../../domain/calendars/layoutEvents';
@@ -41,6 +42,8 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
   const navigation = useRootNavigation();
   const store = useAppStoreApi();
   const viewport = useGridViewport();
+  // On a phone the measurement equals the window's width, so it causes no second render.
+  const [gridWidth, setGridWidth] = useState(Math.round(useWindowDimensions().width));
   const lineDurationMs = useLineDurationMs();
   const { createEntry, fillGap, changeTimes } = useTimelineEdits();
   const day = page.range;
@@ -107,7 +110,10 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
   const { dragValues, dragGestures } = useDragGestures(viewport, handleRelease);
 
   return (
-    <View style={styles.container}>
+    <View
+      onLayout={(event) => setGridWidth(Math.round(event.nativeEvent.layout.width))}
+      style={styles.container}
+    >
       <TimelineGrid
         viewport={viewport}
         page={page}
@@ -120,6 +126,8 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
             date={firstDate}
             isCurrent={isCurrent}
             selectedId={selectedId}
+            gridWidth={gridWidth}
+            viewport={viewport}
             dragValues={dragValues}
             onBlockAction={handleBlockAction}
             onFillGap={handleFillGap}

@@ -1,95 +1,71 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Project } from '../../domain/documents/project';
 import type { TimeEntry } from '../../domain/documents/timeEntry';
 import type { TimeRange } from '../../domain/time/ranges';
+import { getTextLineCount, type BlockSize } from '../../domain/timeline/blockLines';
 import type { Block } from '../../domain/timeline/layoutBlocks';
 import { useTheme } from '../../theme/useTheme';
-import type { IconName } from '../UI/Icon';
 import { listBlockActions } from './blockActions';
+import { BlockLabel } from './BlockLabel';
 import { useBlockStyles } from './blockStyles';
 import { describeBlock, getBlockAppearance } from './blockText';
+import type { GridViewport } from './gestures/useGridViewport';
 import { GridButton } from './GridButton';
-import { MAX_GRID_FONT_SCALE, getItemPosition } from './gridDimensions';
+import { getItemPosition } from './gridDimensions';
+import { StickyLabel } from './StickyLabel';
 
-const FLAG_ICON_SIZE = 12;
-const NO_BREAK_SPACE = '\u00a0';
 const MAX_CENTERED_LINE_COUNT = 3;
-const MAX_TITLE_LINE_COUNT = 4;
+const MIN_PADDED_WIDTH_IN_CHARACTERS = 6;
 
-export interface EntryBlockProps extends Block {
+export interface EntryBlockProps extends Block, BlockSize {
   day: TimeRange;
   project: Project | undefined;
+  viewport: GridViewport;
   onAction: (entry: TimeEntry, actionName: string) => void;
 }
 
 /** The props are flat, so that a new layout renders only the blocks that it changed. */
 export const EntryBlock = memo(function EntryBlock(block: EntryBlockProps) {
-  const { entry, day, project, lineCount, hasGrips, hasStartEdge, hasEndEdge, onAction } = block;
+  const { entry, day, project, hasGrips, hasStartEdge, hasEndEdge, onAction } = block;
   const styles = useBlockStyles();
-  const { scheme, palette } = useTheme();
-  const { title, shades } = getBlockAppearance(entry, project, scheme);
-  const { category, times, label } = describeBlock(block, project);
-  const details = (title === category ? [times] : [category, times]).slice(0, lineCount - 1);
-  const titleLineCount = Math.min(lineCount - details.length, MAX_TITLE_LINE_COUNT);
-  const textColor = { color: shades.text };
+  const { title, shades } = getBlockAppearance(entry, project, useTheme().scheme);
+  const { category, times, duration, label } = describeBlock(block, project);
+  const lineCount = getTextLineCount(block.heightInLines);
+  const isCentered = lineCount <= MAX_CENTERED_LINE_COUNT;
   const gripColor = { backgroundColor: shades.solid };
+  const text = (
+    <BlockLabel block={block} texts={{ title, category, times, duration }} color={shades.text} />
+  );
 
   return (
     <GridButton
       label={label}
       actions={listBlockActions(block)}
       onAction={(actionName) => onAction(entry, actionName)}
-      style={[styles.slot, getItemPosition(block, day)]}
+      style={[
+        styles.block,
+        styles.positionedBlock,
+        isCentered && styles.shortBlock,
+        lineCount === 1 && [styles.singleLineBlock, styles.rowBlock],
+        block.widthInCharacters < MIN_PADDED_WIDTH_IN_CHARACTERS && styles.narrowBlock,
+        block.isRunning && styles.runningBlock,
+        !hasStartEdge && styles.openStart,
+        !hasEndEdge && styles.openEnd,
+        getItemPosition(block, day),
+        { backgroundColor: shades.tint, borderLeftColor: shades.solid },
+      ]}
     >
-      <View
-        style={[
-          styles.block,
-          lineCount <= MAX_CENTERED_LINE_COUNT && styles.shortBlock,
-          lineCount === 1 && styles.singleLineBlock,
-          !hasStartEdge && styles.openStart,
-          !hasEndEdge && styles.openEnd,
-          { backgroundColor: shades.tint, borderLeftColor: shades.solid },
-        ]}
-      >
-        <Text
-          numberOfLines={titleLineCount}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          style={[styles.title, textColor]}
-        >
-          {block.isOverlapping && <FlagIcon name="warning" color={palette.warningText} />}
-          {entry.sync_error !== null && (
-            <FlagIcon name="cloud-offline" color={palette.dangerText} />
-          )}
-          {block.isRunning && <FlagIcon name="stopwatch" color={shades.text} />}
-          {entry.is_break && <FlagIcon name="cafe" color={shades.text} />}
-          {title}
-        </Text>
-        {details.map((detail, lineIndex) => (
-          <Text
-            key={lineIndex}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-            style={[styles.detail, textColor]}
-          >
-            {detail}
-          </Text>
-        ))}
-        {hasGrips && hasStartEdge && <View style={[styles.grip, styles.startGrip, gripColor]} />}
-        {hasGrips && hasEndEdge && <View style={[styles.grip, styles.endGrip, gripColor]} />}
-      </View>
+      {isCentered ? (
+        text
+      ) : (
+        <StickyLabel item={block} day={day} viewport={block.viewport}>
+          {text}
+        </StickyLabel>
+      )}
+      {hasGrips && hasStartEdge && <View style={[styles.grip, styles.startGrip, gripColor]} />}
+      {hasGrips && hasEndEdge && <View style={[styles.grip, styles.endGrip, gripColor]} />}
     </GridButton>
   );
 });
-
-/** A glyph inside the title's text, which needs no native view of its own. */
-function FlagIcon({ name, color }: { name: IconName; color: string }) {
-  return (
-    <>
-      <Ionicons name={name} size={FLAG_ICON_SIZE} color={color} />
-      {NO_BREAK_SPACE}
-    </>
-  );
-}

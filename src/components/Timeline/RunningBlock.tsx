@@ -7,6 +7,6 @@ import { useLineDurationMs } from './zoomPreference';
 export function RunningBlock(props: EntryBlockProps) {
   const lineDurationMs = useLineDurationMs();
   const block = extendRunningBlock(props, props.day, useRunningEnd(props.start));
-  const lineCount = Math.floor((block.displayEnd - block.displayStart) / lineDurationMs);
-  return <EntryBlock {...block} lineCount={lineCount} />;
+  const heightInLines = (block.displayEnd - block.displayStart) / lineDurationMs;
+  return <EntryBlock {...block} heightInLines={heightInLines} />;
 }

@@ -43,6 +43,8 @@ const HANDLE_OFFSET = -(HANDLE_DIAMETER + OUTLINE_WIDTH) / 2;
 const useStyles = defineStyles((palette) => ({
   frame: {
     position: 'absolute',
+    // Above the running timer's block.
+    zIndex: 2,
     borderWidth: OUTLINE_WIDTH,
     borderColor: palette.primary,
     borderRadius: BLOCK_RADIUS,

@@ -25,7 +25,8 @@ export function WeekBlock({ block, day, project, onOpen }: WeekBlockProps) {
   const styles = useStyles();
   const { shades } = getBlockAppearance(block.entry, project, useTheme().scheme);
   const { category, duration, label } = describeBlock(block, project);
-  const lines = block.columnCount === 1 ? [category, duration].slice(0, block.lineCount) : [];
+  const lines =
+    block.columnCount === 1 ? [category, duration].slice(0, Math.floor(block.heightInLines)) : [];
   return (
     <GridButton
       label={`${formatDate(day.start, 'weekdayLong')}, ${label}`}
@@ -53,8 +54,8 @@ export function WeekBlock({ block, day, project, onOpen }: WeekBlockProps) {
 export function RunningWeekBlock({ block, ...otherProps }: WeekBlockProps) {
   const options = { now: useRunningEnd(block.start), lineDurationMs: useLineDurationMs() };
   const [currentBlock = block] = layoutClockBlocks([block.entry], otherProps.day, options);
-  const { end, displayEnd, lineCount } = currentBlock;
-  return <WeekBlock {...otherProps} block={{ ...block, end, displayEnd, lineCount }} />;
+  const { end, displayEnd, heightInLines } = currentBlock;
+  return <WeekBlock {...otherProps} block={{ ...block, end, displayEnd, heightInLines }} />;
 }
 
 const useStyles = defineStyles(() => ({

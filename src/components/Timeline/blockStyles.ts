@@ -1,23 +1,40 @@
 import { FONT_FAMILIES, RADII, SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
-import { BLOCK_RADIUS } from './gridDimensions';
+import { BLOCK_RADIUS, BLOCK_VERTICAL_PADDING } from './gridDimensions';
 
 const GRIP_WIDTH = 20;
 const ACCENT_WIDTH = 3;
 
 /** The look of a block, shared with the preview that stands in for it during a drag. */
-export const useBlockStyles = defineStyles(() => ({
+export const useBlockStyles = defineStyles((palette) => ({
   /** The block's exact frame. Its padding separates blocks that touch. */
   slot: { position: 'absolute', paddingRight: SPACING.xxs, paddingBottom: 1, overflow: 'hidden' },
   block: {
     flex: 1,
     paddingHorizontal: SPACING.sm,
-    paddingTop: SPACING.xs,
+    paddingTop: BLOCK_VERTICAL_PADDING,
     borderLeftWidth: ACCENT_WIDTH,
     borderRadius: BLOCK_RADIUS,
   },
+  /** A block that is its own slot, in one native view. Its borders separate blocks that touch. */
+  positionedBlock: {
+    position: 'absolute',
+    borderRightWidth: SPACING.xxs,
+    borderBottomWidth: 1,
+    borderColor: palette.background,
+    overflow: 'hidden',
+  },
   shortBlock: { justifyContent: 'center', paddingTop: 0 },
   singleLineBlock: { borderRadius: 6 },
+  rowBlock: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  narrowBlock: { paddingHorizontal: SPACING.xxs },
+  /** Above the now line, which would strike through the text of a new timer. */
+  runningBlock: { zIndex: 1 },
   openStart: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openEnd: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   title: {

@@ -9,6 +9,16 @@ import type { ColorScheme } from '../../theme/palettes';
 import { getProjectShades, type ProjectShades } from '../../theme/projectColors';
 import { formatEntryTimes } from '../Entry/entryText';
 
+// Translated once: a look-up costs more than the rest of a block's label.
+const WORDS = {
+  break: translator.t('common.break'),
+  noProject: translator.t('common.noProject'),
+  to: translator.t('timeline.block.to'),
+  now: translator.t('timeline.block.now'),
+  overlaps: translator.t('timeline.block.overlaps'),
+  notSynced: translator.t('timeline.block.notSynced'),
+};
+
 export interface BlockAppearance {
   title: string;
   shades: ProjectShades;
@@ -19,8 +29,8 @@ export function formatRangeWithDuration(range: TimeRange): string {
 }
 
 function getCategoryLabel(entry: TimeEntry, project: Project | undefined): string {
-  if (entry.is_break) return translator.t('common.break');
-  return project?.name ?? translator.t('common.noProject');
+  if (entry.is_break) return WORDS.break;
+  return project?.name ?? WORDS.noProject;
 }
 
 export function getBlockAppearance(
@@ -39,15 +49,15 @@ export function describeBlock(block: Block, project: Project | undefined) {
   const { entry } = block;
   const category = getCategoryLabel(entry, project);
   const start = formatClockTime(block.start);
-  const end = block.isRunning ? translator.t('timeline.block.now') : formatClockTime(block.end);
+  const end = block.isRunning ? WORDS.now : formatClockTime(block.end);
   const duration = formatHoursMinutes(block.end - block.start);
   const labelParts = [
     entry.description.trim(),
     category,
-    translator.t('timeline.block.times', { start, end }),
+    `${start} ${WORDS.to} ${end}`,
     duration,
-    block.isOverlapping && translator.t('timeline.block.overlaps'),
-    entry.sync_error !== null && translator.t('timeline.block.notSynced'),
+    block.isOverlapping && WORDS.overlaps,
+    entry.sync_error !== null && WORDS.notSynced,
   ];
   return {
     category,

@@ -14,6 +14,12 @@ export const GRID_BOTTOM_INSET = 2 * MAIN_ACTION_SIZE + FLOATING_BUTTON_GAP + 2 
 export const WEEK_SELECTOR_HEIGHT = 72;
 
 export const BLOCK_RADIUS = 10;
+/** Keeps a block's text clear of its grips. */
+export const BLOCK_VERTICAL_PADDING = 7;
+/** The padding and borders on both sides of a block's text. */
+const BLOCK_HORIZONTAL_INSET = 21;
+/** An upper bound for the average character in a block's times. */
+const BLOCK_CHARACTER_WIDTH = 6.3;
 /** One line of a block's text with its share of the padding; also the height of the shortest block. */
 export const BLOCK_LINE_HEIGHT = 18;
 /** Text on the grid is bounded by the time that it labels. Zoom gives it more room. */
@@ -29,6 +35,17 @@ export function getColumnMetrics(
   'worklet';
   const width = gridWidth - GUTTER_WIDTH - GRID_RIGHT_INSET;
   return { startTime, pixelsPerHour, left: GUTTER_WIDTH, width };
+}
+
+/** Returns how many characters of a block's times fit in one of `columnCount` columns. */
+export function getWidthInCharacters(
+  columnCount: number,
+  gridWidth: number,
+  fontScale: number,
+): number {
+  const blockWidth = (gridWidth - GUTTER_WIDTH - GRID_RIGHT_INSET) / columnCount;
+  const characterWidth = BLOCK_CHARACTER_WIDTH * Math.min(fontScale, MAX_GRID_FONT_SCALE);
+  return Math.floor((blockWidth - BLOCK_HORIZONTAL_INSET) / characterWidth);
 }
 
 // Positions are percentages of a page, so that a zoom changes one height and renders nothing.

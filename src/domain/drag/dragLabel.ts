@@ -3,13 +3,12 @@
 import type { TimeRange } from '../time/ranges';
 import { MINUTE_MS } from './snapping';
 
-// The app's formatters use dayjs, which cannot run on the UI thread.
-
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-function formatEdgeTime(timestamp: number, is24HourClock: boolean): string {
+/** Avoids dayjs, which cannot run on the UI thread and is too slow for a day of many blocks. */
+export function formatTimeOfDay(timestamp: number, is24HourClock: boolean): string {
   const date = new Date(timestamp);
   const hours = date.getHours();
   const minutes = padTwoDigits(date.getMinutes());
@@ -21,7 +20,7 @@ function formatEdgeTime(timestamp: number, is24HourClock: boolean): string {
 export function formatDragLabel(range: TimeRange, is24HourClock: boolean): string {
   const minuteCount = Math.round((range.end - range.start) / MINUTE_MS);
   const duration = `${Math.floor(minuteCount / 60)}:${padTwoDigits(minuteCount % 60)}`;
-  const start = formatEdgeTime(range.start, is24HourClock);
-  const end = formatEdgeTime(range.end, is24HourClock);
+  const start = formatTimeOfDay(range.start, is24HourClock);
+  const end = formatTimeOfDay(range.end, is24HourClock);
   return `${start} – ${end} · ${duration}`;
 }

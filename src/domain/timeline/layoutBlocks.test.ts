@@ -23,6 +23,13 @@ function layoutRanges(...ranges) {
   );
 }
 
+test.each([
+  ['09:20', false],
+  ['09:25', true],
+])('layoutDayBlocks sets hasGrips for an entry from 09:00 to %s to %s', (end, hasGrips) => {
+  expect(layoutRanges(parseRange('09:00', end))).toMatchObject([{ hasGrips }]);
+});
+
 describe('layoutEntries', () => {
   test('three segments that overlap get three columns', () => {
     const segments = [

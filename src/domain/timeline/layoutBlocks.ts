@@ -7,14 +7,14 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import { groupOverlapping, layoutEntries, type LayoutSegment } from './layoutEntries';
 
 /** Grips need room above and below a line of text, and beside each other. */
-const MIN_GRIP_LINE_COUNT = 1.3;
+const MIN_GRIP_LINE_COUNT = 1.5;
 const MAX_GRIP_COLUMN_COUNT = 4;
 
 export interface Block extends DraggableBlock {
   entry: TimeEntry;
   isOverlapping: boolean;
-  /** How many lines of text fit in the block. */
-  lineCount: number;
+  /** The display height as a multiple of one line of text; at least 1. */
+  heightInLines: number;
 }
 
 export interface LayoutOptions {
@@ -68,7 +68,7 @@ function buildBlocks(
     const segment = displayed.get(position.id);
     if (!segment) return [];
     const { entry, isOverlapping } = segment;
-    const lineCount = (segment.end - segment.start) / lineDurationMs;
+    const heightInLines = (segment.end - segment.start) / lineDurationMs;
     return {
       ...position,
       ...getEntryRange(entry, now),
@@ -76,13 +76,13 @@ function buildBlocks(
       isOverlapping,
       displayStart: segment.start,
       displayEnd: segment.end,
-      lineCount: Math.floor(lineCount),
+      heightInLines,
       isRunning: entry.end === null,
       hasStartEdge: entry.start >= day.start,
       hasEndEdge: entry.end !== null && entry.end <= day.end,
       hasGrips:
         position.columnCount <= MAX_GRIP_COLUMN_COUNT &&
-        (entry.end === null || lineCount >= MIN_GRIP_LINE_COUNT),
+        (entry.end === null || heightInLines >= MIN_GRIP_LINE_COUNT),
     };
   });
 }

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
-import { scrollTo } from 'react-native-reanimated';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { scrollTo, setGestureState } from 'react-native-reanimated';
 
 import { buildEntry, parseTime } from '../../../test/support/documents';
 import {
@@ -14,6 +15,8 @@ import {
   getGridPoint,
   longPressAt,
   pinchGrid,
+  scrollGridTo,
+  startPinch,
   swipeGrid,
   swipeWeekStrip,
   tapGrid,
@@ -33,6 +36,8 @@ function buildNamedEntry(description, start, end, date?) {
 function getButton(name) {
   return screen.getByRole('button', { name });
 }
+
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 describe('reading the day', () => {
   const overlappingEntries = [
@@ -62,6 +67,12 @@ describe('reading the day', () => {
     await renderApp({ timeEntries: [buildEntry(), lunch] });
 
     expect(screen.getByRole('heading', { name: 'Daily total 1:00, 0:45 break' })).toBeVisible();
+  });
+
+  test("the header's rewrite button has a visible name", async () => {
+    await renderApp({ timeEntries: [buildNamedEntry('Design', '09:00', '10:00')] });
+
+    expect(getButton('Rewrite this day')).toHaveTextContent(/Rewrite/);
   });
 
   test("an admin's timeline leaves out other members' entries", async () => {
@@ -128,6 +139,36 @@ describe('reading the day', () => {
   });
 });
 
+describe('the text of a block', () => {
+  test('a 45-minute block shows two lines', async () => {
+    await renderApp({ timeEntries: [buildNamedEntry('Design', '09:00', '09:45')] });
+
+    expect(getButton(/^Design/)).toHaveTextContent('Design0:45 · No project');
+  });
+
+  test('a block in a narrow column shows its duration without the times', async () => {
+    const timeEntries = ['A', 'B', 'C'].map((name) => buildNamedEntry(name, '09:00', '10:00'));
+
+    await renderApp({ timeEntries });
+
+    expect(getButton(/^A,/)).toHaveTextContent(/No project1:00$/);
+  });
+
+  test.each([
+    ['stays at the top of a block that is fully in view', '08:00', 0],
+    ['follows the top of the viewport through a tall block', '10:00', 72],
+    ['stops at the bottom of its block', '11:55', 156],
+  ])('the text %s', async (_outcome, topClockTime, translateY) => {
+    await renderApp({ timeEntries: [buildNamedEntry('Workshop', '09:00', '12:00')] });
+    const label = screen.getByTestId('sticky-label');
+    fireEvent(label, 'layout', { nativeEvent: { layout: { height: 46 } } });
+
+    await scrollGridTo(getGridPoint(topClockTime).y);
+
+    expect(label).toHaveAnimatedStyle({ transform: [{ translateY }] });
+  });
+});
+
 describe('the clock', () => {
   const runningEntry = () =>
     buildEntry({ description: 'Call', start: parseTime('14:00'), end: null });
@@ -139,6 +180,12 @@ describe('the clock', () => {
 
     expect(getButton('Call, No project, 14:00 to now, 1:02')).toBeVisible();
     expect(screen.getByRole('heading', { name: 'Daily total 1:02' })).toBeVisible();
+  });
+
+  test("the running timer's block is drawn above the now line", async () => {
+    await renderApp({ timeEntries: [runningEntry()] });
+
+    expect(getButton(/^Call,/)).toHaveStyle({ zIndex: 1 });
   });
 
   test("a tick renders the running timer's block and no other", async () => {
@@ -233,6 +280,28 @@ describe('zoom', () => {
     await pinchGrid(getGridPoint('03:00'), 2);
 
     expect(scrollTo).toHaveBeenLastCalledWith(expect.anything(), 0, 216, false);
+  });
+
+  test('a second finger activates the pinch before either finger moves', async () => {
+    await renderApp();
+    jest.mocked(setGestureState).mockClear();
+
+    startPinch(getGridPoint('03:00'));
+
+    expect(setGestureState).toHaveBeenCalledWith(expect.any(Number), State.ACTIVE);
+  });
+
+  test('a finger that lifts and returns during a pinch does not apply the scale twice', async () => {
+    await renderApp();
+    const pinch = startPinch(getGridPoint('03:00'));
+    pinch.scaleTo(2);
+
+    pinch.replaceFinger();
+    pinch.scaleTo(2);
+    pinch.release();
+    await longPressAt(getGridPoint('04:00', { pixelsPerHour: 144 }));
+
+    expect(screen.getByText('Logged 04:00 – 04:30')).toBeOnTheScreen();
   });
 
   test('the zoom is remembered after a restart', async () => {
