@@ -19,6 +19,11 @@ jest.mock(
 );
 jest.mock('expo-audio', () => jest.requireActual('./fakeAudio').fakeAudioModule);
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [
     {

@@ -18,12 +18,6 @@ import {
 } from '../../../test/support/timelineGestures';
 import { parseRange } from '../../../test/support/timeRanges';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  performAndroidHapticsAsync: jest.fn(),
-  selectionAsync: jest.fn(),
-}));
-
 const playNativeTick = Platform.select({
   android: performAndroidHapticsAsync,
   ios: selectionAsync,
