@@ -1,4 +1,4 @@
-const DEVELOPMENT_SOURCE_PATTERN = /^(dev|test|benchmarks|scripts)\/|\.test\.tsx?$/;
+const DEVELOPMENT_SOURCE_PATTERN = /^(dev|test|benchmarks|screenshots|scripts)\/|\.test\.tsx?$/;
 
 /**
  * Returns the `sourcePaths` of a bundle that a release must not contain. Throws unless they include

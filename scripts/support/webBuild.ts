@@ -8,7 +8,7 @@ import { runCommand } from './commands';
 import { LOOPBACK_HOST } from './ports';
 
 /** The workspaces that have an entry point of their own. */
-type EntryDirectory = 'dev' | 'benchmarks';
+type EntryDirectory = 'dev' | 'benchmarks' | 'screenshots';
 
 function getOutputDirectory(entryDirectory: EntryDirectory): string {
   return path.resolve('output/web', entryDirectory);
