@@ -5,9 +5,9 @@ import {
   buildMember,
   buildProject,
   buildTodo,
-  listRecords,
   parseTime,
 } from '../../../test/support/documents';
+import { openEditor } from '../../../test/support/openEditor';
 import { pickDateTime } from '../../../test/support/pickDateTime';
 import {
   advanceTime,
@@ -19,21 +19,6 @@ import {
   typeText,
 } from '../../../test/support/renderApp';
 import { setTimeZone } from '../../../test/support/timeZone';
-
-/** Opens the editor of an entry from 09:00 to 10:00. */
-async function openEditor(entryOverrides = {}, { timeEntries = [], ...options } = {}) {
-  const entry = buildEntry(entryOverrides);
-  const { store, tables } = await renderApp({ timeEntries: [entry, ...timeEntries], ...options });
-  await navigateTo('EntryEditor', { entryId: entry.id });
-  return {
-    tables,
-    getEntry: () => tables.timeEntries.get(entry.id),
-    editRemotely: (fields) =>
-      act(() =>
-        store.getState().putDocuments(listRecords({ timeEntries: [{ ...entry, ...fields }] })),
-      ),
-  };
-}
 
 describe('saving', () => {
   test('Save stores the description, project and task', async () => {
@@ -286,55 +271,5 @@ describe('states', () => {
     await editRemotely({ deleted_at: 2 });
 
     expect(screen.getByText(/^This entry was deleted on another device/)).toBeOnTheScreen();
-  });
-});
-
-describe('project picker', () => {
-  async function typeNewProjectName(name) {
-    await pressButton('Project, No project');
-    await pressButton('New project');
-    await typeText('Project name', name);
-  }
-
-  test('New project creates a project in an unused colour and picks it', async () => {
-    const { getEntry, tables } = await openEditor({}, { projects: [buildProject()] });
-
-    await typeNewProjectName(' Branding ');
-    await pressButton('Create project');
-    await pressButton('Save');
-
-    expect(tables.projects.get(getEntry().project_id)).toMatchObject({
-      name: 'Branding',
-      color: '#f97316',
-    });
-  });
-
-  test('New project offers the existing project for a repeated name', async () => {
-    await openEditor({}, { projects: [buildProject()] });
-
-    await typeNewProjectName('WEBSITE');
-    await pressButton('Use existing project');
-
-    expect(screen.getByRole('button', { name: 'Project, Website' })).toBeOnTheScreen();
-  });
-
-  test('New project creates no 11th project on Free', async () => {
-    const projects = Array.from({ length: 10 }, (_, index) =>
-      buildProject({ id: `project${index}` }),
-    );
-    const { tables } = await openEditor({}, { projects });
-
-    await typeNewProjectName('Branding');
-    await pressButton('Create project');
-
-    expect(tables.projects.list()).toHaveLength(10);
-  });
-
-  test('New project is hidden from a member', async () => {
-    await openEditor({}, { plan: 'team', role: 'member' });
-
-    await pressButton('Project, No project');
-
-    expect(screen.queryByRole('button', { name: 'New project' })).not.toBeOnTheScreen();
   });
 });
