@@ -271,3 +271,17 @@ test("a removed admin's device drops the rates", async () => {
 
   expect(device.tables.rates.list()).toEqual([]);
 });
+
+test.each([
+  ['an offset of -0', { utc_offset_min: -0 }, { utc_offset_min: 0 }],
+  ['half of an emoji', { description: '😀 \uD83D' }, { description: '😀 \uFFFD' }],
+])('an entry with %s uploads', async (_name, fields, expectedFields) => {
+  const account = await createAccount('solo_plus');
+  const entry = buildOwnEntry(account, fields);
+  const device = await addDevice(account);
+
+  device.applyChanges(buildCreateChange('timeEntries', entry));
+  await waitForUpload(device);
+
+  expect(await readDocument('timeEntries', entry.id)).toMatchObject(expectedFields);
+});

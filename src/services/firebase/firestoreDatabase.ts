@@ -7,7 +7,6 @@ import {
   documentId,
   enableNetwork,
   getCountFromServer,
-  getDocFromServer,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -41,6 +40,12 @@ const DATABASE_TIMEOUT_MS = 60_000;
 /** Without metadata changes, a listener gives no sign of losing or regaining the server. */
 const LISTENER_OPTIONS = { includeMetadataChanges: true };
 
+/** The write queue has its own backoff. */
+const TRANSACTION_OPTIONS = { maxAttempts: 1 };
+
+/** With the `u` flag, the halves of a valid pair do not match. */
+const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
+
 function decodeRecord<C extends CollectionName>(
   name: C,
   snapshot: QueryDocumentSnapshot,
@@ -50,9 +55,16 @@ function decodeRecord<C extends CollectionName>(
   return { collection: name, document } as DocumentRecord<C>;
 }
 
+/** Firestore stores UTF-8, which cannot encode half of an emoji. */
+function replaceLoneSurrogates(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replace(LONE_SURROGATE_PATTERN, '\uFFFD') : value;
+}
+
 export function encodeDocument(document: SyncFields): DocumentData {
   const { sync_error: _syncError, ...fields } = document;
-  return { ...fields, synced_at: serverTimestamp() };
+  // JSON also turns -0 into 0. The SDK sends -0 as a double, which fails a rule's `is int`.
+  const encodedFields = JSON.parse(JSON.stringify(fields, replaceLoneSurrogates));
+  return { ...encodedFields, synced_at: serverTimestamp() };
 }
 
 function isRefusal(error: unknown): boolean {
@@ -120,9 +132,14 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
       return watchChanges(syncQuery.collection, source, observer);
     },
 
+    // `getDocFromServer` answers with an active listener's last snapshot, without a request.
     readDocument: (key) =>
       sendRequest(async () => {
-        const snapshot = await getDocFromServer(doc(firestore, key.collection, key.id));
+        const snapshot = await runTransaction(
+          firestore,
+          (transaction) => transaction.get(doc(firestore, key.collection, key.id)),
+          TRANSACTION_OPTIONS,
+        );
         return snapshot.exists() ? decodeRecord(key.collection, snapshot) : undefined;
       }),
 
@@ -158,7 +175,7 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
               return setSyncFields(merged, { synced_at: Date.now() });
             });
           },
-          { maxAttempts: 1 },
+          TRANSACTION_OPTIONS,
         ),
       ),
 
