@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_SHEET_WIDTH, RADII, SPACING } from '../../theme/tokens';
@@ -11,6 +12,7 @@ import { DialogScope } from './DialogScope';
 import { IconButton } from './IconButton';
 import { SheetScrollView } from './SheetScrollView';
 import { Typography } from './Typography';
+import { useSlideInStyle } from './useSlideInStyle';
 
 interface SheetProps {
   title: string;
@@ -39,6 +41,7 @@ export function Sheet({
   // A `NoticeArea` sets `top` to 0, but on iOS a sheet covers its notices and the status bar.
   const topInset = Math.max(top, initialWindowMetrics?.insets.top ?? 0);
   const isWide = useIsWideLayout();
+  const slideInStyle = useSlideInStyle();
   return (
     <DialogScope onClose={onClose}>
       <KeyboardAvoidingView
@@ -54,7 +57,7 @@ export function Sheet({
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <View
+        <Animated.View
           role="dialog"
           aria-modal
           aria-label={title}
@@ -62,8 +65,9 @@ export function Sheet({
           style={[
             styles.sheet,
             isFullHeight && styles.fullHeight,
-            { marginTop: topInset + SPACING.xxxl, paddingBottom: isWide ? SPACING.sm : bottom },
+            { marginTop: topInset + SPACING.md, paddingBottom: isWide ? SPACING.sm : bottom },
             isWide && styles.dialog,
+            slideInStyle,
           ]}
         >
           <View style={styles.header}>
@@ -82,10 +86,12 @@ export function Sheet({
           {isFullHeight ? (
             <View style={[styles.content, styles.fullHeight]}>{children}</View>
           ) : (
-            <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
+            Boolean(children) && (
+              <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
+            )
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </DialogScope>
   );
@@ -107,7 +113,7 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   dialogContainer: { justifyContent: 'center' },
-  dialog: { marginBottom: SPACING.xxxl, borderRadius: RADII.sheet },
+  dialog: { marginTop: SPACING.xxxl, marginBottom: SPACING.xxxl, borderRadius: RADII.sheet },
   fullHeight: { flex: 1 },
   header: {
     flexDirection: 'row',

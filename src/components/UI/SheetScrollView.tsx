@@ -1,13 +1,15 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   Platform,
   ScrollView,
   TextInput,
   View,
-  type LayoutChangeEvent,
+  type LayoutRectangle,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+
+import { defineStyles } from '../../theme/useTheme';
 
 /** Space below the focused field: enough for its error or hint. */
 const FIELD_CLEARANCE = 32;
@@ -25,8 +27,11 @@ export function SheetScrollView({ contentStyle, children }: SheetScrollViewProps
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const offsetRef = useRef(0);
+  const styles = useStyles();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
 
-  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  function revealFocusedField(layout: LayoutRectangle) {
     const content = contentRef.current;
     if (Platform.OS !== 'ios' || !content) return;
     // The callback does not run for a field outside `content`.
@@ -45,7 +50,12 @@ export function SheetScrollView({ contentStyle, children }: SheetScrollViewProps
       onScroll={({ nativeEvent }) => {
         offsetRef.current = nativeEvent.contentOffset.y;
       }}
-      onLayout={revealFocusedField}
+      onLayout={({ nativeEvent: { layout } }) => {
+        setViewportHeight(layout.height);
+        revealFocusedField(layout);
+      }}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      style={[styles.viewport, contentHeight > viewportHeight && styles.overflowing]}
     >
       <View ref={contentRef} style={contentStyle}>
         {children}
@@ -53,3 +63,9 @@ export function SheetScrollView({ contentStyle, children }: SheetScrollViewProps
     </ScrollView>
   );
 }
+
+const useStyles = defineStyles((palette) => ({
+  viewport: { borderBottomWidth: 1, borderBottomColor: 'transparent' },
+  // The line shows that the content continues under the footer.
+  overflowing: { borderBottomColor: palette.border },
+}));
