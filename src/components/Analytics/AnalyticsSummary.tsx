@@ -6,7 +6,7 @@ import type { ReportFilter } from '../../domain/reports/reportFilter';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDerivedState } from '../../hooks/useDerivedState';
 import { selectIsAdmin } from '../../store/selectors';
-import { HoursChart } from '../Report/ReportChart';
+import { HoursChart } from '../Report/HoursChart';
 import { listHourFigures } from '../Report/reportFigures';
 import { EmptyPlaceholder } from '../UI/EmptyPlaceholder';
 import { FigureGrid } from '../UI/FigureGrid';

@@ -12,7 +12,7 @@ import { EmptyPlaceholder } from '../UI/EmptyPlaceholder';
 import { FigureGrid } from '../UI/FigureGrid';
 import { Breakdown } from './Breakdown';
 import { FixedPriceSection } from './FixedPriceSection';
-import { HoursChart } from './ReportChart';
+import { HoursChart } from './HoursChart';
 import { getProfitFigure, getRevenueFigure, listHourFigures } from './reportFigures';
 
 interface ReportSummaryProps {

@@ -1,10 +1,11 @@
 import { Fragment, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Line, Rect, Svg, Text as SvgText } from 'react-native-svg';
+import { Line, Svg, Text as SvgText } from 'react-native-svg';
 
 import { DISABLED_OPACITY, FONT_FAMILIES, SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { formatCompactNumber, listAxisTicks } from './chartScale';
+import { StackedBar, type BarPart } from './StackedBar';
 import { Typography } from './Typography';
 
 const CHART_HEIGHT = 168;
@@ -13,7 +14,6 @@ const PLOT_BOTTOM = 146;
 const AXIS_FONT_SIZE = 11;
 const AXIS_CHARACTER_WIDTH = 6.6;
 const MAX_BAR_WIDTH = 32;
-const MIN_BAR_HEIGHT = 2;
 
 export interface ChartBar {
   /** Short text for the horizontal axis, such as "4 Jan". */
@@ -23,6 +23,8 @@ export interface ChartBar {
   /** Zero or more, in the unit of the vertical axis, such as hours. */
   value: number;
   valueText: string;
+  /** Divides the bar into colours, from the bottom. Their values add up to `value`. */
+  parts?: readonly BarPart[];
 }
 
 interface BarChartProps {
@@ -68,21 +70,17 @@ export function BarChart({ title, bars, formatTick = formatCompactNumber, color 
 
   function renderBar(bar: ChartBar, index: number) {
     const centerX = plotLeft + (index + 0.5) * columnWidth;
-    const height = Math.max(bar.value * pixelsPerUnit, MIN_BAR_HEIGHT);
     const hasAxisLabel = index % labelInterval === 0 && centerX + labelWidth / 2 <= width;
     return (
       <Fragment key={bar.label}>
-        {bar.value > 0 && (
-          <Rect
-            x={centerX - barWidth / 2}
-            y={PLOT_BOTTOM - height}
-            width={barWidth}
-            height={height}
-            rx={Math.min(barWidth / 4, 4)}
-            fill={color ?? palette.primary}
-            opacity={selectedBar && selectedBar !== bar ? DISABLED_OPACITY : 1}
-          />
-        )}
+        <StackedBar
+          parts={bar.parts ?? [{ value: bar.value, color: color ?? palette.primary }]}
+          x={centerX - barWidth / 2}
+          bottom={PLOT_BOTTOM}
+          width={barWidth}
+          pixelsPerUnit={pixelsPerUnit}
+          opacity={selectedBar && selectedBar !== bar ? DISABLED_OPACITY : 1}
+        />
         {hasAxisLabel && (
           <SvgText {...axisTextProps} x={centerX} y={CHART_HEIGHT - 5} textAnchor="middle">
             {bar.axisLabel}

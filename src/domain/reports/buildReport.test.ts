@@ -10,7 +10,7 @@ import { createTestStore } from '../../../test/support/testStore';
 import { roundAmount } from '../money/exactAmount';
 import { getDateRange } from '../time/days';
 import { formatHoursMinutes } from '../time/formatHoursMinutes';
-import { buildReport, groupReport } from './buildReport';
+import { buildReport, groupReport, listProjectSeries } from './buildReport';
 
 const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 
@@ -176,4 +176,36 @@ test("groupReport adds up a client's projects", async () => {
     { id: 'client1', totals: { workMs: 7_200_000 } },
     { id: null, totals: { workMs: 3_600_000 } },
   ]);
+});
+
+describe('listProjectSeries', () => {
+  async function listSeries(timeEntries, maxProjectCount) {
+    const { store, tables } = await createTestStore({
+      projects: [buildProject(), buildProject({ id: 'project2' })],
+      timeEntries,
+    });
+    const report = buildReport(store.getState(), { from: '2027-01-11', to: '2027-01-12' });
+    return listProjectSeries(report, tables, maxProjectCount);
+  }
+
+  const entries = [
+    buildWork('2027-01-11', '09:00', '10:00'),
+    buildWork('2027-01-12', '09:00', '11:00', { project_id: 'project2' }),
+  ];
+
+  test('returns a series for each project, most hours first', async () => {
+    expect(await listSeries(entries, 2)).toEqual([
+      { projectId: 'project2', workMsByPeriod: [0, 7_200_000] },
+      { projectId: 'project1', workMsByPeriod: [3_600_000, 0] },
+    ]);
+  });
+
+  test('joins projects beyond maxProjectCount and work without a project', async () => {
+    const unassignedEntry = buildWork('2027-01-11', '10:00', '13:00', { project_id: null });
+
+    expect(await listSeries([...entries, unassignedEntry], 1)).toEqual([
+      { projectId: 'project2', workMsByPeriod: [0, 7_200_000] },
+      { projectId: null, workMsByPeriod: [14_400_000, 0] },
+    ]);
+  });
 });

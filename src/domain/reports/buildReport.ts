@@ -23,6 +23,11 @@ interface ReportGroup {
   totals: Totals;
 }
 
+interface ProjectSeries {
+  projectId: string | null;
+  workMsByPeriod: number[];
+}
+
 export interface FixedPriceSummary extends ProjectFigures {
   project: Project;
 }
@@ -54,6 +59,30 @@ export function groupReport(
   return [...groups.values()]
     .filter((group) => group.totals.workMs > 0)
     .sort((first, second) => second.totals.workMs - first.totals.workMs);
+}
+
+/**
+ * Returns the work in each period of the `maxProjectCount` projects with the most hours. Any other
+ * work is in a last series, whose `projectId` is null.
+ */
+export function listProjectSeries(
+  report: Report,
+  tables: DocumentTables,
+  maxProjectCount: number,
+): ProjectSeries[] {
+  const series = groupReport(report, 'project', tables)
+    .filter(({ id }) => id !== null)
+    .slice(0, maxProjectCount)
+    .map(({ id }) => ({
+      projectId: id,
+      workMsByPeriod: report.byProject.get(id)?.byPeriod.map(({ workMs }) => workMs) ?? [],
+    }));
+  const otherMsByPeriod = report.byPeriod.map(({ workMs }, index) =>
+    series.reduce((otherMs, { workMsByPeriod }) => otherMs - (workMsByPeriod[index] ?? 0), workMs),
+  );
+  return otherMsByPeriod.some((workMs) => workMs > 0)
+    ? [...series, { projectId: null, workMsByPeriod: otherMsByPeriod }]
+    : series;
 }
 
 /** Returns the whole-life figures of each fixed-price project in `report`. */
