@@ -29,23 +29,43 @@ export function FeatureCard({ tier }: FeatureCardProps) {
   const baseLabels = lowerTier
     ? [t('paywall.everythingIn', { plan: t(`plans.names.${lowerTier}`) })]
     : FREE_FEATURES.map((feature) => t(`plans.freeFeatures.${feature}`, FREE_LIMITS));
-  const addedLabels = PLAN_ENTITLEMENTS[tier]
-    .filter((feature) => getRequiredPlan(feature) === tier)
-    .map((feature) => t(`plans.features.${feature}`));
+  const addedFeatures = PLAN_ENTITLEMENTS[tier].filter(
+    (feature) => getRequiredPlan(feature) === tier,
+  );
   const missingFeatures = PLAN_ENTITLEMENTS.team.filter((feature) => !hasFeature(tier, feature));
 
   return (
     <Card style={styles.card}>
-      {[...baseLabels, ...addedLabels].map((label) => (
-        <View key={label} style={styles.row}>
-          <Icon name="checkmark-circle" size={20} />
-          <Typography style={styles.label}>{label}</Typography>
-        </View>
+      {baseLabels.map((label) => (
+        <IncludedFeatureRow key={label} label={label} />
+      ))}
+      {addedFeatures.map((feature) => (
+        <IncludedFeatureRow
+          key={feature}
+          label={t(`plans.features.${feature}`)}
+          detail={t(`plans.featureDetails.${feature}`)}
+        />
       ))}
       {missingFeatures.map((feature) => (
         <MissingFeatureRow key={feature} feature={feature} />
       ))}
     </Card>
+  );
+}
+
+function IncludedFeatureRow({ label, detail }: { label: string; detail?: string }) {
+  return (
+    <View style={styles.row}>
+      <Icon name="checkmark-circle" size={20} />
+      <View style={styles.label}>
+        <Typography weight="medium">{label}</Typography>
+        {detail ? (
+          <Typography variant="caption" color="textSecondary">
+            {detail}
+          </Typography>
+        ) : null}
+      </View>
+    </View>
   );
 }
 
@@ -73,6 +93,6 @@ function MissingFeatureRow({ feature }: { feature: PaidFeature }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, borderRadius: RADII.sheet },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   label: { flex: 1 },
 });

@@ -22,15 +22,14 @@ export function PriceCard({ tier, offer }: PriceCardProps) {
         {t(`plans.names.${tier}`)}
       </Typography>
       {price ? (
-        <Typography variant="display" color="onInverseSurface">
-          {price}
+        <View style={styles.price}>
+          <Typography variant="display" color="onInverseSurface">
+            {price}
+          </Typography>
           {offer && (
-            <Typography color="onInverseSurface">
-              {' '}
-              {t(`paywall.periods.${offer.period}`)}
-            </Typography>
+            <Typography color="onInverseSurface">{t(`paywall.periods.${offer.period}`)}</Typography>
           )}
-        </Typography>
+        </View>
       ) : null}
       <Typography variant="caption" color="onInverseSurface">
         {t(`plans.summaries.${tier}`)}
@@ -46,4 +45,5 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: RADII.sheet,
     backgroundColor: palette.inverseSurface,
   },
+  price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
 }));

@@ -44,12 +44,12 @@ export function TierComparison({ initialTier, reason, onClose }: TierComparisonP
         {reason ? <Typography color="textSecondary">{reason}</Typography> : null}
         <TierTabs selectedTier={tier} onSelect={setTier} />
         <PriceCard tier={tier} offer={offer} />
-        <FeatureCard tier={tier} />
         {offer && (
           <Typography variant="caption" color="textSecondary" isCentered>
             {t('paywall.renewal')}
           </Typography>
         )}
+        <FeatureCard tier={tier} />
       </ScrollView>
     </Sheet>
   );

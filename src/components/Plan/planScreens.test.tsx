@@ -74,7 +74,7 @@ describe('Paywall', () => {
     await openPaywall();
 
     expect(screen.getByText('Voice commands need Solo Pro.')).toBeOnTheScreen();
-    expect(screen.getByText('$9.99 a month')).toBeOnTheScreen();
+    expect(screen.getByText('$9.99')).toBeOnTheScreen();
   });
 
   test.each([
