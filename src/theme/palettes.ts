@@ -18,6 +18,9 @@ const LIGHT_PALETTE = {
   /** Toasts and the price card, which are dark in both themes. */
   inverseSurface: '#1c1c1e',
   onInverseSurface: '#ffffff',
+  switchTrackOn: '#000000',
+  switchThumbOn: '#ffffff',
+  switchThumbOff: '#ffffff',
 
   info: '#007aff',
   infoText: '#0058b8',
@@ -52,6 +55,10 @@ const DARK_PALETTE: Palette = {
   onPrimary: '#000000',
   inverseSurface: '#323236',
   onInverseSurface: '#ffffff',
+  // Android's thumb overhangs its track, so a black one would vanish on these surfaces.
+  switchTrackOn: '#96969d',
+  switchThumbOn: '#ffffff',
+  switchThumbOff: '#7c7c83',
 
   info: '#3d9bff',
   infoText: '#8cc2ff',

@@ -21,7 +21,7 @@ export function SignedOutLayout({ title, message, logo, children }: SignedOutLay
       <View style={[styles.column, logo !== undefined && styles.centered]}>
         {logo}
         <View style={styles.heading}>
-          <Typography role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+          <Typography role="heading" variant="display">
             {title}
           </Typography>
           {message ? <Typography color="textSecondary">{message}</Typography> : null}
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
   },
   centered: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.lg },
-  heading: { gap: SPACING.sm },
+  heading: { gap: SPACING.sm, marginBottom: SPACING.sm },
 });

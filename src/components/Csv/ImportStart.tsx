@@ -5,6 +5,7 @@ import { Button } from '../UI/Button';
 import { ListRow } from '../UI/ListRow';
 import { Notice } from '../UI/Notice';
 import { ScrollBody } from '../UI/ScrollBody';
+import { SectionHeading } from '../UI/SectionHeading';
 import { Typography } from '../UI/Typography';
 
 const SOURCES = ['toggl', 'clockify', 'harvest', 'daystint'] as const;
@@ -25,6 +26,7 @@ export function ImportStart({ errorMessage, onChooseFile }: ImportStartProps) {
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       <Button icon="document-outline" label={t('csvImport.chooseFile')} onPress={onChooseFile} />
       <View>
+        <SectionHeading title={t('csvImport.sourcesTitle')} />
         {SOURCES.map((source) => (
           <ListRow
             key={source}

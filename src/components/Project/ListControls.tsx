@@ -78,7 +78,7 @@ function ListTotal({ label, totals }: { label: string; totals: Totals }) {
   const totalsText = useTotalsText(totals) ?? t('common.loadingHistory');
   return (
     <View accessible role="group" aria-label={`${label}, ${totalsText}`} style={styles.total}>
-      <Typography variant="caption" color="textSecondary" style={styles.totalLabel}>
+      <Typography variant="caption" color="textSecondary">
         {label}
       </Typography>
       <Typography variant="caption" weight="semibold" isTabular>
@@ -99,8 +99,8 @@ const useStyles = defineStyles((palette) => ({
   },
   total: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
-  totalLabel: { flex: 1 },
 }));

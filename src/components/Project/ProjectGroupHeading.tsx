@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ProjectGroup } from '../../domain/projects/projectGroups';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { useIsStackedLayout } from '../../theme/useIsStackedLayout';
 import { ClientLink } from '../Client/ClientLink';
 import { Typography } from '../UI/Typography';
 import { useTotalsText } from './totalsText';
@@ -12,11 +13,17 @@ interface ProjectGroupHeadingProps {
 
 export function ProjectGroupHeading({ group }: ProjectGroupHeadingProps) {
   const totalsText = useTotalsText(group.month);
+  const isStacked = useIsStackedLayout();
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       <ClientLink client={group.client} />
       {group.month.workMs > 0 && (
-        <Typography variant="caption" color="textSecondary" isTabular style={styles.totals}>
+        <Typography
+          variant="caption"
+          color="textSecondary"
+          isTabular
+          style={!isStacked && styles.totals}
+        >
           {totalsText}
         </Typography>
       )}
@@ -32,5 +39,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.md,
   },
+  stack: { paddingBottom: SPACING.sm },
   totals: { flexShrink: 0, maxWidth: '55%', textAlign: 'right' },
 });

@@ -1,4 +1,7 @@
+import { useTranslation } from 'react-i18next';
+
 import { useCloseRoute } from '../../hooks/useCloseRoute';
+import { EmptyPlaceholder } from '../UI/EmptyPlaceholder';
 import { Sheet } from '../UI/Sheet';
 
 interface UnavailableSheetProps {
@@ -7,6 +10,11 @@ interface UnavailableSheetProps {
 
 /** Replaces a sheet whose document was deleted, or is hidden from the user's role. */
 export function UnavailableSheet({ message }: UnavailableSheetProps) {
+  const { t } = useTranslation();
   const closeRoute = useCloseRoute();
-  return <Sheet title={message} onClose={closeRoute} />;
+  return (
+    <Sheet title={t('common.unavailable')} onClose={closeRoute}>
+      <EmptyPlaceholder icon="eye-off-outline" title={message} />
+    </Sheet>
+  );
 }

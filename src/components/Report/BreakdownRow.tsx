@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { Icon } from '../UI/Icon';
+import { LabelValueLayout } from '../UI/LabelValueLayout';
 import { ProgressIndicator } from '../UI/ProgressIndicator';
 import { Touchable } from '../UI/Touchable';
 import { Typography } from '../UI/Typography';
@@ -28,6 +29,18 @@ export function BreakdownRow({
   onPress,
 }: BreakdownRowProps) {
   const durationText = formatHoursMinutes(workMs);
+  const figures = (
+    <>
+      <Typography weight="semibold" isTabular>
+        {durationText}
+      </Typography>
+      {amountText ? (
+        <Typography variant="caption" color="textSecondary" isTabular>
+          {amountText}
+        </Typography>
+      ) : null}
+    </>
+  );
   return (
     <Touchable
       aria-label={[title, subtitle, durationText, amountText].filter(Boolean).join(', ')}
@@ -35,24 +48,14 @@ export function BreakdownRow({
       style={styles.row}
     >
       <View style={styles.texts}>
-        <View style={styles.titles}>
+        <LabelValueLayout value={figures}>
           <Typography numberOfLines={2}>{title}</Typography>
           {subtitle ? (
             <Typography variant="caption" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </Typography>
           ) : null}
-        </View>
-        <View style={styles.values}>
-          <Typography weight="semibold" isTabular>
-            {durationText}
-          </Typography>
-          {amountText ? (
-            <Typography variant="caption" color="textSecondary" isTabular>
-              {amountText}
-            </Typography>
-          ) : null}
-        </View>
+        </LabelValueLayout>
         <Icon name="chevron-forward" size={18} color="textTertiary" />
       </View>
       <View aria-hidden>
@@ -69,6 +72,4 @@ export function BreakdownRow({
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.sm, paddingVertical: SPACING.sm },
   texts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  titles: { flex: 1 },
-  values: { maxWidth: '50%', alignItems: 'flex-end' },
 });

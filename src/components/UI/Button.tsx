@@ -1,6 +1,12 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MAIN_ACTION_SIZE, MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
+import {
+  MAIN_ACTION_SIZE,
+  MAX_PROMINENT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+} from '../../theme/tokens';
 import { defineStyles, useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -51,7 +57,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={palette[labelColor]} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={labelColor} />}
-      <Typography weight="semibold" color={labelColor} isCentered style={styles.label}>
+      <Typography
+        weight="semibold"
+        color={labelColor}
+        isCentered
+        maxFontSizeMultiplier={MAX_PROMINENT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </Touchable>

@@ -1,7 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import type { PaletteColor } from '../../theme/palettes';
-import { SPACING } from '../../theme/tokens';
+import { MAX_SHEET_WIDTH, SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { Card } from './Card';
 import { Typography } from './Typography';
 
@@ -9,6 +9,11 @@ const MIN_CARD_WIDTH = 136;
 /** The characters of the smallest value variant that fit `MIN_CARD_WIDTH`. */
 const FITTING_VALUE_LENGTH = 10;
 const VALUE_CHARACTER_WIDTH = 11;
+/** The mean width of the characters of an amount, as a share of the font size. */
+const CHARACTER_WIDTH_EM = 0.6;
+/** A card's padding and border on both sides. */
+const CARD_INSET = 2 * (SPACING.lg + 1);
+const LARGE_VARIANTS = ['figure', 'title'] as const;
 
 export interface Figure {
   label: string;
@@ -21,11 +26,13 @@ interface FigureGridProps {
   figures: readonly Figure[];
 }
 
-/** Returns the largest text variant in which the longest value fits half a phone's width. */
-function getValueVariant(figures: readonly Figure[]) {
+/** Returns the largest text variant in which the longest value fits `cardWidth`. */
+function getValueVariant(figures: readonly Figure[], cardWidth: number) {
   const maxLength = Math.max(...figures.map((figure) => figure.value.length));
-  if (maxLength <= 6) return 'figure';
-  return maxLength <= 7 ? 'title' : 'subtitle';
+  const maxFontSize = (cardWidth - CARD_INSET) / (maxLength * CHARACTER_WIDTH_EM);
+  return (
+    LARGE_VARIANTS.find((variant) => TEXT_STYLES[variant].fontSize <= maxFontSize) ?? 'subtitle'
+  );
 }
 
 /** Widens the card of a long `value`, which would otherwise wrap in the middle of a number. */
@@ -36,8 +43,8 @@ function getMinCardWidth(value: string): number {
 /** Cards of headline numbers in two columns, or one with large text. */
 export function FigureGrid({ figures }: FigureGridProps) {
   const { fontScale, width } = useWindowDimensions();
-  const maxCardWidth = width - 2 * SPACING.xxl;
-  const valueVariant = getValueVariant(figures);
+  const maxCardWidth = Math.min(width, MAX_SHEET_WIDTH) - 2 * SPACING.xxl;
+  const valueVariant = getValueVariant(figures, (maxCardWidth - SPACING.md) / 2 / fontScale);
   return (
     <View style={styles.grid}>
       {figures.map(({ label, value, note, color }) => (

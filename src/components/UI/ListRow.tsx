@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MAIN_ACTION_SIZE, SPACING } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
+import { LabelValueLayout } from './LabelValueLayout';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -15,6 +16,8 @@ export interface ListRowProps {
   icon?: IconName;
   leading?: ReactNode;
   value?: string;
+  /** Drawn instead of `value`, which screen readers still announce. */
+  valueContent?: ReactNode;
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -29,6 +32,7 @@ export function ListRow({
   icon,
   leading,
   value,
+  valueContent,
   trailing,
   isDestructive,
   isDisabled,
@@ -36,10 +40,15 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const titleColor = isDestructive ? 'dangerText' : 'text';
+  const valueText = value ? (
+    <Typography color="textSecondary" isTabular numberOfLines={2}>
+      {value}
+    </Typography>
+  ) : null;
   const content = (
     <>
       {icon ? <Icon name={icon} color={titleColor} /> : leading}
-      <View style={styles.titles}>
+      <LabelValueLayout value={valueContent ?? valueText}>
         <Typography color={titleColor} numberOfLines={maxLineCount}>
           {title}
         </Typography>
@@ -48,12 +57,7 @@ export function ListRow({
             {subtitle}
           </Typography>
         ) : null}
-      </View>
-      {value ? (
-        <Typography color="textSecondary" isTabular numberOfLines={2} style={styles.value}>
-          {value}
-        </Typography>
-      ) : null}
+      </LabelValueLayout>
       {trailing}
     </>
   );
@@ -82,6 +86,4 @@ const useStyles = defineStyles((palette) => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.borderSoft,
   },
-  titles: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
 }));

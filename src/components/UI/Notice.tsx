@@ -4,6 +4,7 @@ import { TONE_COLORS, type Tone } from '../../theme/palettes';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
+import { LabelValueLayout } from './LabelValueLayout';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -26,24 +27,30 @@ interface NoticeProps {
 export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps) {
   const { palette } = useTheme();
   const toneColors = TONE_COLORS[tone];
+  const actionButton = action && (
+    <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+      <Typography
+        variant="caption"
+        weight="semibold"
+        color={tone === 'neutral' ? 'text' : toneColors.text}
+      >
+        {action.label}
+      </Typography>
+    </Touchable>
+  );
   return (
     <View style={[styles.notice, { backgroundColor: palette[toneColors.tint] }]}>
       <Icon name={icon ?? TONE_ICONS[tone]} size={18} color={toneColors.text} />
-      <Typography
-        role={tone === 'danger' ? 'alert' : undefined}
-        variant="caption"
-        color={toneColors.text}
-        style={styles.message}
-      >
-        {message}
-      </Typography>
-      {action && (
-        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <Typography variant="caption" weight="semibold" color={toneColors.text}>
-            {action.label}
-          </Typography>
-        </Touchable>
-      )}
+      <LabelValueLayout value={actionButton}>
+        <Typography
+          role={tone === 'danger' ? 'alert' : undefined}
+          variant="caption"
+          color={toneColors.text}
+          style={styles.message}
+        >
+          {message}
+        </Typography>
+      </LabelValueLayout>
     </View>
   );
 }
@@ -56,12 +63,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.md,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { paddingVertical: SPACING.md },
   action: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: '40%',
-    alignItems: 'center',
     justifyContent: 'center',
   },
 });

@@ -32,6 +32,7 @@ export function OptionRow({
       <ListRow
         title={label}
         subtitle={description}
+        maxLineCount={2}
         leading={leading}
         trailing={isSelected && <Icon name="checkmark" />}
       />

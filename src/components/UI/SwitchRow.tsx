@@ -13,7 +13,7 @@ interface SwitchRowProps extends Pick<
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const { palette } = useTheme();
-  const thumbColor = value ? palette.onPrimary : palette.onInverseSurface;
+  const thumbColor = value ? palette.switchThumbOn : palette.switchThumbOff;
   // react-native-web reads the colour of a checked thumb from `activeThumbColor`.
   const thumbProps = { thumbColor, activeThumbColor: thumbColor };
   return (
@@ -25,7 +25,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
           value={value}
           onValueChange={onChange}
           disabled={rowProps.isDisabled}
-          trackColor={{ true: palette.primary, false: palette.border }}
+          trackColor={{ true: palette.switchTrackOn, false: palette.border }}
           ios_backgroundColor={palette.border}
           {...thumbProps}
         />

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { PaletteColor } from '../../theme/palettes';
-import { FONT_FAMILIES, TEXT_STYLES } from '../../theme/tokens';
+import { FONT_FAMILIES, MAX_PROMINENT_FONT_SCALE, TEXT_STYLES } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 export interface TypographyProps extends TextProps {
@@ -23,8 +23,10 @@ export function Typography({
   ...textProps
 }: TypographyProps) {
   const { palette } = useTheme();
+  const isProminent = TEXT_STYLES[variant].fontSize >= TEXT_STYLES.title.fontSize;
   return (
     <Text
+      maxFontSizeMultiplier={isProminent ? MAX_PROMINENT_FONT_SCALE : undefined}
       {...textProps}
       style={[
         styles[variant],

@@ -32,7 +32,7 @@ export function DashboardsScreen({ navigation }: RootScreenProps<'Dashboards'>) 
             icon="link-outline"
             title={t('dashboards.emptyTitle')}
             message={t('dashboards.emptyMessage')}
-            action={createAction}
+            action={canShare ? createAction : { ...createAction, label: t('plans.seePlans') }}
           />
         </HistoryGate>
       </ScrollBody>
@@ -42,6 +42,7 @@ export function DashboardsScreen({ navigation }: RootScreenProps<'Dashboards'>) 
   return (
     <ScrollBody>
       {!canShare && <Notice tone="warning" message={t('dashboards.planEnded')} />}
+      <Button icon="add" {...createAction} />
       <View>
         {dashboards.map((dashboard) => (
           <DashboardRow
@@ -51,7 +52,6 @@ export function DashboardsScreen({ navigation }: RootScreenProps<'Dashboards'>) 
           />
         ))}
       </View>
-      <Button icon="add" {...createAction} />
     </ScrollBody>
   );
 }

@@ -32,11 +32,6 @@ export function DeleteAccountSheet() {
     <>
       {failureMessage ? <Notice tone="danger" message={failureMessage} /> : null}
       {!isOnline && <Notice icon="cloud-offline-outline" message={t('callFailure.offline')} />}
-      <SwitchRow
-        title={t('deleteAccount.acknowledge')}
-        value={isAcknowledged}
-        onChange={setIsAcknowledged}
-      />
       <Button
         variant="destructive"
         label={t('deleteAccount.submit')}
@@ -59,6 +54,11 @@ export function DeleteAccountSheet() {
             subtitle={t(`deleteAccount.${key}Detail`)}
           />
         ))}
+        <SwitchRow
+          title={t('deleteAccount.acknowledge')}
+          value={isAcknowledged}
+          onChange={setIsAcknowledged}
+        />
       </View>
     </Sheet>
   );

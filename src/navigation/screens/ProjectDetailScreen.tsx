@@ -29,10 +29,10 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
       <ProjectHeading project={project} />
       <HistoryGate>
         <ProjectStatistics project={project} entries={entries} />
-        {isAdmin && <ProjectBillingSection project={project} />}
-        {isAdmin && <ProjectMembersSection project={project} />}
         <TodoSection project={project} entries={entries} />
         <RecentEntriesSection projectId={projectId} entries={entries} />
+        {isAdmin && <ProjectBillingSection project={project} />}
+        {isAdmin && <ProjectMembersSection project={project} />}
         {isAdmin && <ProjectActionsSection project={project} />}
       </HistoryGate>
     </ScrollBody>

@@ -36,7 +36,7 @@ export function ReportFilterSheet({ route }: RootScreenProps<'ReportFilter'>) {
         key={id ?? ''}
         label={label}
         description={description}
-        leading={color ? <ColorDot color={color} /> : undefined}
+        leading={filterName === 'projectId' && id !== undefined && <ColorDot color={color} />}
         isSelected={id === selectedId}
         onPress={() => sendReply({ id })}
       />
