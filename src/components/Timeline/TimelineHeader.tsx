@@ -75,7 +75,7 @@ export function TimelineHeader({
             variant="display"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1}
             style={styles.title}
           >
             {title}

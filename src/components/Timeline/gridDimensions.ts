@@ -11,7 +11,7 @@ export const FLOATING_BUTTON_GAP = 10;
 export const GRID_BOTTOM_INSET = 2 * MAIN_ACTION_SIZE + FLOATING_BUTTON_GAP + 2 * SPACING.xl;
 
 /** The selection's toolbar replaces the week strip at the same height, so the grid never shifts. */
-export const WEEK_SELECTOR_HEIGHT = 72;
+export const WEEK_SELECTOR_HEIGHT = 78;
 
 export const BLOCK_RADIUS = 10;
 /** Keeps a block's text clear of its grips. */

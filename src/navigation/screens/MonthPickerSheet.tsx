@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../components/Timeline/gridDimensions';
 import { MonthGrid } from '../../components/Timeline/MonthGrid';
 import { Button } from '../../components/UI/Button';
 import { IconButton } from '../../components/UI/IconButton';
@@ -47,7 +48,15 @@ export function MonthPickerSheet({ route }: RootScreenProps<'MonthPicker'>) {
           label={t('timeline.monthPicker.previous')}
           onPress={() => shiftMonth(-1)}
         />
-        <Typography aria-live="polite" weight="semibold" isCentered style={styles.month}>
+        <Typography
+          aria-live="polite"
+          weight="semibold"
+          isCentered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.month}
+        >
           {formatDate(month, 'monthYear')}
         </Typography>
         <IconButton
