@@ -1,5 +1,5 @@
 /** How long a user waits for sign-in or a callable. */
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Settles like `operation`, or resolves to `timeoutResult` after `timeoutMs`. */
 export function raceWithTimeout<T>(

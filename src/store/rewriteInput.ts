@@ -19,7 +19,7 @@ function getStylePreference(client: Client | undefined): Preference<RewriteStyle
   };
 }
 
-export function selectRewriteStyle(state: AppState, projectId: string | null): RewriteStyle {
+function selectRewriteStyle(state: AppState, projectId: string | null): RewriteStyle {
   const client = selectProjectClient(state, projectId);
   return client && selectIsAdmin(state)
     ? client.rewrite_style

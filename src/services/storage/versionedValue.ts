@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from './keyValueStorage';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** Returns the data at `key`, or null when absent. Throws on invalid JSON or another version. */
 export async function readVersionedValue(storage: KeyValueStorage, key: string): Promise<unknown> {
