@@ -45,7 +45,7 @@ export async function deleteWorkspaceData(workspaceId: string): Promise<void> {
 /** Deletes what `user` has outside their own workspaces. Their entries in a team's workspace stay. */
 export async function deleteUserData(user: Caller): Promise<void> {
   for (const member of await readActiveMembers(user.id)) {
-    await endMembership(member.workspace_id, user.id, user.id);
+    await endMembership({ workspaceId: member.workspace_id, userId: user.id, callerId: user.id });
   }
   await deleteMatches(queryInvitationsFrom(user.id));
   // An invitation to an unverified address may be meant for someone else.

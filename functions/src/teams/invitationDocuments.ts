@@ -13,6 +13,7 @@ import {
 import { MS_PER_DAY } from '../../../src/domain/time/units';
 import type { Caller } from '../platform/callers';
 import { hashDocumentId } from '../platform/hashDocumentId';
+import { requireAdmin } from './requireAdmin';
 
 /** Longer than the lifetime, so that admins see an expired invitation and can resend it. */
 const RETENTION_MS = 45 * MS_PER_DAY;
@@ -61,6 +62,14 @@ export function buildInvitation(
     sent_at: now,
     retained_until: Timestamp.fromMillis(now + RETENTION_MS),
   };
+}
+
+/** Stores `invitation`, or throws when its sender is no longer an admin. */
+export function saveInvitation(invitation: Invitation): Promise<void> {
+  return getFirestore().runTransaction(async (transaction) => {
+    await requireAdmin(transaction, invitation.workspace_id, invitation.inviter_id);
+    transaction.set(getInvitationReference(invitation.workspace_id, invitation.email), invitation);
+  });
 }
 
 export function getExpiryTime(invitation: Invitation): number {

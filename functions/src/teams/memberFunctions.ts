@@ -13,21 +13,23 @@ import { endMembership, updateMember } from './updateMember';
 export const changeMemberRole = createWorkspaceCallable(
   CHANGE_MEMBER_ROLE,
   { role: 'admin' },
-  ({ userId, role }, { workspace }) => {
+  ({ userId, role }, { workspace, caller }) => {
     if (role === 'admin' && !hasFeature(workspace.plan, 'members'))
       throw createFailure('planRequired', `Plan ${workspace.plan} does not allow a promotion`);
-    return updateMember(workspace.id, userId, { role });
+    return updateMember({ workspaceId: workspace.id, userId, callerId: caller.id }, { role });
   },
 );
 
 export const removeMember = createWorkspaceCallable(
   REMOVE_MEMBER,
   { role: 'admin' },
-  ({ workspaceId, userId }, { caller }) => endMembership(workspaceId, userId, caller.id),
+  ({ workspaceId, userId }, { caller }) =>
+    endMembership({ workspaceId, userId, callerId: caller.id }),
 );
 
 export const leaveWorkspace = createWorkspaceCallable(
   LEAVE_WORKSPACE,
   {},
-  ({ workspaceId }, { caller }) => endMembership(workspaceId, caller.id, caller.id),
+  ({ workspaceId }, { caller }) =>
+    endMembership({ workspaceId, userId: caller.id, callerId: caller.id }),
 );

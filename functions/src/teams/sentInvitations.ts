@@ -16,6 +16,7 @@ import {
   getExpiryTime,
   getInvitationReference,
   getInvitations,
+  saveInvitation,
 } from './invitationDocuments';
 import { buildInvitationMessage } from './invitationMessage';
 
@@ -56,7 +57,7 @@ export function createInviteMember(mailer: Mailer) {
       const invitation = buildInvitation(workspace.id, caller, { email, role });
       // Sent first, so that a call that reports a failed delivery has granted no access.
       await mailer.sendMail(buildInvitationMessage(invitation, workspace.name));
-      await getInvitationReference(workspace.id, email).set(invitation);
+      await saveInvitation(invitation);
       return { status: 'sent' as const };
     },
   );

@@ -8,16 +8,24 @@ import { getCollection, reviseDocument } from '../platform/documents';
 import { createFailure } from '../platform/failures';
 import { getMemberReference } from '../workspaces/memberships';
 import { queryInvitationsFrom } from './invitationDocuments';
+import { requireAdmin } from './requireAdmin';
+
+interface MemberRequest {
+  workspaceId: string;
+  userId: string;
+  callerId: string;
+}
 
 /**
  * Applies `fields` to the active member `userId`, who must not be the owner. Removal stops their
- * timer, and losing the admin role cancels the invitations that they sent.
+ * timer, and losing the admin role cancels the invitations that they sent. `callerId` must be an
+ * admin, unless they are leaving.
  */
 export function updateMember(
-  workspaceId: string,
-  userId: string,
+  { workspaceId, userId, callerId }: MemberRequest,
   fields: Partial<Pick<Member, 'role' | 'status' | 'removed_by'>>,
 ): Promise<Membership['member']> {
+  const isLeaving = callerId === userId && fields.status === 'removed';
   const memberReference = getMemberReference(workspaceId, userId);
   const invitationQuery = queryInvitationsFrom(userId).where('workspace_id', '==', workspaceId);
   const timerQuery = getCollection('timeEntries')
@@ -26,6 +34,7 @@ export function updateMember(
     .where('end', '==', null);
 
   return getFirestore().runTransaction(async (transaction) => {
+    if (!isLeaving) await requireAdmin(transaction, workspaceId, callerId);
     const storedMember = (await transaction.get(memberReference)).data();
     if (storedMember?.status !== 'active')
       throw createFailure('notFound', `${memberReference.path} is not an active member`);
@@ -48,6 +57,6 @@ export function updateMember(
   });
 }
 
-export function endMembership(workspaceId: string, userId: string, removedBy: string) {
-  return updateMember(workspaceId, userId, { status: 'removed', removed_by: removedBy });
+export function endMembership(request: MemberRequest) {
+  return updateMember(request, { status: 'removed', removed_by: request.callerId });
 }
