@@ -216,6 +216,15 @@ describe('getDashboard', () => {
     expect(await fetchPage(query)).toMatchObject(UNAVAILABLE);
   });
 
+  test('serves an error page when the stored dashboard is malformed', async () => {
+    await seedDocuments({ dashboards: [{ ...dashboard, widgets: null }] });
+
+    expect(await fetchPage()).toMatchObject({
+      status: 500,
+      html: expect.stringContaining('<h1>Something went wrong</h1>'),
+    });
+  });
+
   test('is unavailable after revocation', async () => {
     await revokeDashboard(callers.owner);
 

@@ -1,9 +1,10 @@
+import { logger } from 'firebase-functions';
 import { onRequest } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { shareTokenSchema } from '../../../src/domain/dashboards/shareToken';
 import { readDashboardSource } from './readDashboardSource';
-import { UNAVAILABLE_PAGE, renderDashboardPage } from './renderPage';
+import { ERROR_PAGE, UNAVAILABLE_PAGE, renderDashboardPage } from './renderPage';
 
 const RESPONSE_HEADERS = {
   'Cache-Control': 'no-store',
@@ -23,7 +24,12 @@ const querySchema = z.object({
 export const getDashboard = onRequest({ invoker: 'public' }, async (request, response) => {
   response.set(RESPONSE_HEADERS);
   const query = querySchema.safeParse(request.query).data;
-  const source = query && (await readDashboardSource(query.token));
-  if (source) response.send(renderDashboardPage(source, query, Date.now()));
-  else response.status(404).send(UNAVAILABLE_PAGE);
+  try {
+    const source = query && (await readDashboardSource(query.token));
+    if (source) response.send(renderDashboardPage(source, query, Date.now()));
+    else response.status(404).send(UNAVAILABLE_PAGE);
+  } catch (error) {
+    logger.error('getDashboard failed to read or render a dashboard', error);
+    response.status(500).send(ERROR_PAGE);
+  }
 });

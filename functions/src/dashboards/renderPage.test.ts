@@ -126,6 +126,12 @@ test('an e-mail address in a description is masked', () => {
   expect(renderText({ entries })).toContain('Mailed ••• about react@19.2 and @sam');
 });
 
+test('an e-mail address with a non-Latin domain is masked', () => {
+  const entries = buildEntries(1, 'Mailed анна@пример.рф today');
+
+  expect(renderText({ entries })).toContain('Mailed ••• today');
+});
+
 test.each([
   [1, /Page 1 of 3 Older$/],
   [2, /Page 2 of 3 Newer Older$/],

@@ -26,6 +26,13 @@ export const UNAVAILABLE_PAGE = renderDocument(
 <p>Ask the person who sent you this link for a new one.</p></main>`,
 );
 
+/** Unlike `UNAVAILABLE_PAGE`, it does not tell the reader to replace a link that may be valid. */
+export const ERROR_PAGE = renderDocument(
+  'Something went wrong',
+  buildHtml`<main class="unavailable"><h1>Something went wrong</h1>
+<p>The dashboard couldn't be loaded. Try again in a few minutes.</p></main>`,
+);
+
 export function renderDashboardPage(
   source: DashboardSource,
   request: PageRequest,

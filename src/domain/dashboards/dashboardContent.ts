@@ -11,7 +11,7 @@ import { addDays, getWeekStartDate } from '../time/days';
 import type { TimeRange } from '../time/ranges';
 
 const CHART_WEEK_COUNT = 12;
-const EMAIL_PATTERN = /[^\s@<>(),;:"]{1,64}@[^\s@<>(),;:"]{1,253}\.[a-z]{2,}/gi;
+const EMAIL_PATTERN = /[^\s@<>(),;:"]{1,64}@[^\s@<>(),;:"]{1,253}\.\p{L}{2,}/gu;
 
 export type DashboardEntry = AggregatedEntry & Pick<TimeEntry, 'description'>;
 

@@ -61,6 +61,14 @@ describe('a new dashboard', () => {
     expect(screen.getByRole('button', { name: 'Create link' })).toBeEnabled();
   });
 
+  test('says that the report shows descriptions as typed', async () => {
+    await openNewDashboard();
+
+    expect(
+      screen.getByText(/Descriptions appear as typed, including any amounts/),
+    ).toBeOnTheScreen();
+  });
+
   test('needs a widget', async () => {
     await openNewDashboard();
 
