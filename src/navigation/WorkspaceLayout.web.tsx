@@ -5,6 +5,7 @@ import { Sidebar } from '../components/Browser/Sidebar';
 import { SPACING } from '../theme/tokens';
 import { useIsWideLayout } from '../theme/useIsWideLayout';
 import type { MainTabRoutes } from '../types/mainTabRoutes';
+import { MAIN_ROUTE } from './linking/linkingOptions';
 import { TAB_PATHS } from './linking/routePaths';
 import { navigationRef, subscribeToRoutes } from './navigationRef';
 import type { WorkspaceLayoutProps } from './WorkspaceLayout';
@@ -26,9 +27,12 @@ export function WorkspaceLayout({ children }: WorkspaceLayoutProps) {
   );
 }
 
+function getTabState() {
+  return navigationRef.isReady() ? navigationRef.getRootState()?.routes[0]?.state : undefined;
+}
+
 function getSelectedTabName(): string | undefined {
-  if (!navigationRef.isReady()) return undefined;
-  const tabState = navigationRef.getRootState()?.routes[0]?.state;
+  const tabState = getTabState();
   return tabState?.routes[tabState.index ?? 0]?.name;
 }
 
@@ -38,10 +42,16 @@ function openTab(tabName: keyof MainTabRoutes): void {
     navigationRef.navigate('Main', { screen: tabName, merge: true });
     return;
   }
-  // Popping a pushed screen would erase its history entry, and Back would skip it. Add an entry
-  // instead, which the navigator then follows.
-  history.pushState(null, '', `/${TAB_PATHS[tabName]}`);
-  window.dispatchEvent(new PopStateEvent('popstate'));
+  const tabNames = Object.keys(TAB_PATHS);
+  const routes = tabNames.map((name) => {
+    const route = getTabState()?.routes.find((tabRoute) => tabRoute.name === name);
+    return { name, key: route?.key, params: route?.params };
+  });
+  const index = tabNames.indexOf(tabName);
+  // Popping a pushed screen would erase its history entry, and Back would skip it. A reset
+  // replaces the current entry, so that entry is duplicated first.
+  history.pushState(null, '');
+  navigationRef.resetRoot({ routes: [{ ...MAIN_ROUTE, state: { index, routes } }] });
 }
 
 const styles = StyleSheet.create({

@@ -89,6 +89,26 @@ test.describe('URLs', () => {
     await expect(page).toHaveTitle('Timeline · Daystint');
   });
 
+  test("the sidebar keeps a tab's date when it leaves a pushed screen", async ({ page }) => {
+    await signInAt(page, '/timeline?date=2026-03-04');
+    await clickSidebarTab(page, 'Projects');
+    await getButton(page, /^Website/).click();
+
+    await clickSidebarTab(page, 'Reports');
+    await expect(page).toHaveURL('/reports');
+    await clickSidebarTab(page, 'Timeline');
+
+    await expect(page).toHaveURL('/timeline?date=2026-03-04');
+  });
+
+  test('the sidebar opens a tab from a screen that was loaded by its URL', async ({ page }) => {
+    await signInAt(page, '/projects/project1');
+
+    await clickSidebarTab(page, 'Reports');
+
+    await expect(page).toHaveURL('/reports');
+  });
+
   test('a reload with a sheet open shows the screen under it', async ({ page }) => {
     await openProjectForm(page);
 
