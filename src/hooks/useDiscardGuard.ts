@@ -1,10 +1,17 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from './useChoice';
 import { useRootNavigation } from './useRootNavigation';
 import { useUnloadWarning } from './useUnloadWarning';
+
+let dirtyFormCount = 0;
+
+/** Whether any mounted form has input that unmounting the app would lose. */
+export function hasDirtyForm(): boolean {
+  return dirtyFormCount > 0;
+}
 
 /**
  * Asks before the screen closes while `isDirty`. Returns `allowClose`: call it after saving, just
@@ -16,6 +23,14 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   const confirm = useConfirm();
   const isCloseAllowedRef = useRef(false);
   useUnloadWarning(isDirty);
+
+  useEffect(() => {
+    if (!isDirty) return;
+    dirtyFormCount += 1;
+    return () => {
+      dirtyFormCount -= 1;
+    };
+  }, [isDirty]);
 
   usePreventRemove(isDirty, async ({ data }) => {
     const shouldClose =

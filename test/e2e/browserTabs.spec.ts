@@ -76,6 +76,31 @@ test('the first tab stays active while it cannot save an entry', async ({ page }
 
   await tapUseHere(secondTab);
 
-  await expect(secondTab.getByText("The other tab hasn't finished saving")).toBeVisible();
+  await expect(secondTab.getByText('The other tab may have unsaved changes')).toBeVisible();
   await expect(getEntry(page, 'Unsaved')).toBeVisible();
+});
+
+test.describe('with a dirty form in the first tab', () => {
+  let secondTab: Page;
+
+  test.beforeEach(async ({ page }) => {
+    secondTab = await openSecondTab(page);
+    await page.getByRole('button', { name: 'Add entry', exact: true }).tap();
+    await page.getByLabel('Description', { exact: true }).fill('Draft');
+    await tapUseHere(secondTab);
+    await expect(secondTab.getByText('The other tab may have unsaved changes')).toBeVisible();
+  });
+
+  test('a takeover leaves the typed text in the form', async ({ page }) => {
+    await expect(page.getByLabel('Description', { exact: true })).toHaveValue('Draft');
+  });
+
+  test('a takeover succeeds after the form is saved', async ({ page }) => {
+    await page.getByRole('button', { name: 'Save', exact: true }).tap();
+    await expect(page.getByRole('dialog')).toBeHidden();
+
+    await tapUseHere(secondTab);
+
+    await expect(getEntry(secondTab, 'Draft')).toBeVisible();
+  });
 });

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { hasDirtyForm } from '../../hooks/useDiscardGuard';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { SessionStoreContext } from '../../hooks/useSession';
 import {
@@ -30,7 +31,10 @@ export function useActiveTab(): { status: TabStatus; requestActivation: () => Pr
   }, []);
 
   useEffect(() => {
-    if (status === 'active') return subscribeToTakeovers(() => setStatus('releasing'));
+    if (status !== 'active') return;
+    return subscribeToTakeovers(() => {
+      if (!hasDirtyForm()) setStatus('releasing');
+    });
   }, [status]);
 
   // This runs after the app has unmounted, which stops sync. The reload releases the lock.
