@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { listRefusedRecords } from '../../domain/sync/pendingRecords';
 import { findUploadRestriction } from '../../domain/sync/refusals';
 import { countAwaitedUploads } from '../../domain/teams/workspaceDirectory';
 import { useAppStoreApi } from '../../hooks/useAppStore';
@@ -55,9 +56,12 @@ export function usePrepareToClose(): (reason: CloseReason) => Promise<boolean> {
     if (!syncStore.getState().isOffline && findUploadRestriction(store.getState()) === null)
       await waitForUploads(store);
 
-    const count = countAwaitedUploads(store.getState());
+    const state = store.getState();
+    // After a switch the user can return and fix a refused document; after leaving they cannot.
+    const refusedCount = reason === 'leave' ? listRefusedRecords(state.tables).length : 0;
+    const count = countAwaitedUploads(state) + refusedCount;
     if (count === 0) return true;
-    const { name } = store.getState().workspace;
+    const { name } = state.workspace;
     return confirm({
       title: t('closeWorkspace.pendingTitle', { count }),
       message: t(`closeWorkspace.${reason}.pendingMessage`, { name }),

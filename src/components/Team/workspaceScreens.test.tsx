@@ -227,6 +227,24 @@ describe('a received invitation', () => {
   });
 });
 
+test('leaving warns about an entry that the server refused', async () => {
+  const { sessionStore } = await renderTeamApp();
+  await selectWorkspace(/^Studio/);
+  const { putDocuments } = sessionStore.getState().session.appStore.getState();
+  const document = buildEntry({
+    workspace_id: 'studio',
+    synced_at: null,
+    sync_error: 'projectNotAssigned',
+  });
+  await act(() => putDocuments([{ collection: 'timeEntries', document }]));
+  await openTab('Settings');
+  await pressButton('Leave workspace');
+
+  await answerPrompt('Leave');
+
+  expect(screen.getByText("1 change hasn't uploaded")).toBeOnTheScreen();
+});
+
 describe('an ended membership', () => {
   async function removeFromStudio() {
     const app = await renderTeamApp();
