@@ -2,6 +2,7 @@ import { TimeZoneMonitor } from '../components/App/TimeZoneMonitor';
 import { CalendarMonitor } from '../components/Calendars/CalendarMonitor';
 import { EntitlementMonitor } from '../components/Plan/EntitlementMonitor';
 import { BillingWarnings } from '../components/Project/BillingWarnings';
+import { DeletedParentMonitor } from '../components/Team/DeletedParentMonitor';
 import { MembershipMonitor } from '../components/Team/MembershipMonitor';
 import { TimerMonitor } from '../components/Timer/TimerMonitor';
 
@@ -14,6 +15,7 @@ export function BackgroundTasks() {
       <BillingWarnings />
       <EntitlementMonitor />
       <MembershipMonitor />
+      <DeletedParentMonitor />
       <CalendarMonitor />
     </>
   );
