@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 
+import { getOrCreate } from '../domain/maps/getOrCreate';
 import type { AmountFormat } from '../domain/money/amountText';
 import { getCurrencyDigits } from '../domain/money/currencies';
 import { roundAmount, type ExactAmount } from '../domain/money/exactAmount';
@@ -21,8 +22,7 @@ function createCurrencyFormat(currency: string): Intl.NumberFormat {
 
 /** `amount` is a calculated `ExactAmount`, which is rounded here, or a number of major units. */
 export function formatMoney(amount: ExactAmount | number, currency: string): string {
-  const format = formatsByCurrency.get(currency) ?? createCurrencyFormat(currency);
-  formatsByCurrency.set(currency, format);
+  const format = getOrCreate(formatsByCurrency, currency, () => createCurrencyFormat(currency));
   return format.format(typeof amount === 'bigint' ? roundAmount(amount, currency) : amount);
 }
 

@@ -1,5 +1,6 @@
 import { MAX_ENTRY_DURATION_MS } from '../documents/limits';
 import type { TimeEntry } from '../documents/timeEntry';
+import { getOrCreate } from '../maps/getOrCreate';
 import type { DocumentTables } from '../tables/documentTables';
 import { compareByStart } from '../tables/TimedDocumentTable';
 import { addDays, formatIsoDate, getDayRange } from '../time/days';
@@ -61,9 +62,12 @@ export function buildAgenda(
   const daysByDate = new Map<string, AgendaDay>();
   for (const entry of entries.sort(compareByStart).reverse()) {
     for (const isoDate of listEntryDates(entry, request.today)) {
-      const day = daysByDate.get(isoDate) ?? { isoDate, range: getDayRange(isoDate), entries: [] };
+      const day = getOrCreate(daysByDate, isoDate, () => ({
+        isoDate,
+        range: getDayRange(isoDate),
+        entries: [],
+      }));
       day.entries.push(entry);
-      daysByDate.set(isoDate, day);
     }
   }
 

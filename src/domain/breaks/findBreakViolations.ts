@@ -1,5 +1,6 @@
 import { isFinishedEntry, type FinishedEntry, type TimeEntry } from '../documents/timeEntry';
 import type { WorkspaceFields } from '../documents/workspace';
+import { getOrCreate } from '../maps/getOrCreate';
 import type { TimeRange } from '../time/ranges';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 
@@ -43,9 +44,8 @@ function groupByWorkerDay(entries: readonly FinishedEntry[]): WorkerDay[] {
       const dayIndex = Math.floor((start + offsetMs) / MS_PER_DAY);
       const end = Math.min(entry.end, (dayIndex + 1) * MS_PER_DAY - offsetMs);
       const key = `${entry.user_id}/${dayIndex}`;
-      const day = days.get(key) ?? { userId: entry.user_id, dayIndex, segments: [] };
+      const day = getOrCreate(days, key, () => ({ userId: entry.user_id, dayIndex, segments: [] }));
       day.segments.push({ start, end, isBreak: entry.is_break });
-      days.set(key, day);
       start = end;
     }
   }

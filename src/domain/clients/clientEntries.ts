@@ -1,5 +1,6 @@
 import type { Project } from '../documents/project';
 import { isFinishedEntry, type FinishedEntry, type TimeEntry } from '../documents/timeEntry';
+import { getOrCreate } from '../maps/getOrCreate';
 import { listProjectEntries } from '../projects/projectEntries';
 import { getPresetRange, getSpannedDates, type DateRange } from '../reports/dateRanges';
 import { aggregateEntries } from '../revenue/aggregateEntries';
@@ -32,9 +33,7 @@ export function groupEntriesByClient(
   for (const entry of entries) {
     const clientId = findPricedProject(pricing, entry.project_id)?.client_id;
     if (!clientId || !isFinishedEntry(entry)) continue;
-    const group = groups.get(clientId);
-    if (group) group.push(entry);
-    else groups.set(clientId, [entry]);
+    getOrCreate(groups, clientId, () => []).push(entry);
   }
   return groups;
 }

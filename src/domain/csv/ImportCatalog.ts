@@ -4,13 +4,13 @@ import { buildClientCreation } from '../clients/clientChanges';
 import type { Member } from '../documents/member';
 import type { Project } from '../documents/project';
 import type { Workspace } from '../documents/workspace';
+import { getOrCreate } from '../maps/getOrCreate';
 import { FREE_LIMITS, hasFeature } from '../plans/entitlements';
 import { findClientByName, findProjectByName, getNameKey } from '../projects/findByName';
 import { buildProjectCreation } from '../projects/projectChanges';
 import type { DocumentTables } from '../tables/documentTables';
 import { buildTodoCreation } from '../todos/todoChanges';
 import type { EntryCsvRow } from './csvRows';
-import { getOrCreate } from './getOrCreate';
 
 export interface ImportContext {
   workspace: Workspace;

@@ -1,7 +1,7 @@
 import { isFinishedEntry, type FinishedEntry } from '../documents/timeEntry';
+import { getOrCreate } from '../maps/getOrCreate';
 import type { TimeRange } from '../time/ranges';
 import type { EntryCsvRow } from './csvRows';
-import { getOrCreate } from './getOrCreate';
 import type { ImportCatalog, ImportContext } from './ImportCatalog';
 import { scaleProgress, visitInBatches, type IncrementalTask } from './incrementalTask';
 

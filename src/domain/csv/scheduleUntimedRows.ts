@@ -1,3 +1,4 @@
+import { getOrCreate } from '../maps/getOrCreate';
 import { formatIsoDate, getDayRange } from '../time/days';
 import type { EntryCsvRow } from './csvRows';
 import { visitInBatches, type IncrementalTask } from './incrementalTask';
@@ -33,9 +34,8 @@ export function* scheduleUntimedRows(rows: readonly EntryCsvRow[]): IncrementalT
   for (const row of rows) {
     if (row.hasClockTimes) continue;
     const key = `${row.start} ${row.person}`;
-    const day = days.get(key) ?? { dayStart: row.start, rows: [] };
+    const day = getOrCreate(days, key, () => ({ dayStart: row.start, rows: [] }));
     day.rows.push(row);
-    days.set(key, day);
   }
   yield* visitInBatches([...days.values()], scheduleDay);
 }

@@ -3,6 +3,7 @@ import { getUnbilledStart } from '../clients/unbilledTime';
 import type { Project } from '../documents/project';
 import { isFinishedEntry, type FinishedEntry, type TimeEntry } from '../documents/timeEntry';
 import { sumSegments } from '../entries/segments';
+import { getOrCreate } from '../maps/getOrCreate';
 import { ALL_TIME } from '../revenue/aggregateEntries';
 import { BUDGET_LEVELS, getBudgetUse, type BudgetUse } from '../revenue/budget';
 import type { DocumentTables } from '../tables/documentTables';
@@ -55,9 +56,8 @@ function groupEditedWork(edits: readonly DocumentEdit[], tables: DocumentTables)
       const entry = edit[version];
       const project = tables.projects.get(entry?.project_id ?? null);
       if (!project || !isFinishedWork(entry)) continue;
-      const group = groups.get(project.id) ?? { project, before: [], after: [] };
+      const group = getOrCreate(groups, project.id, () => ({ project, before: [], after: [] }));
       group[version].push(entry);
-      groups.set(project.id, group);
     }
   }
   return [...groups.values()];

@@ -1,5 +1,5 @@
 import { findBreakViolations, type BreakViolation } from '../breaks/findBreakViolations';
-import type { FinishedEntry } from '../documents/timeEntry';
+import { groupByKey } from '../maps/groupByKey';
 import { aggregateEntries } from '../revenue/aggregateEntries';
 import { selectPricing } from '../revenue/selectPricing';
 import { addDays, getDateRange } from '../time/days';
@@ -24,16 +24,6 @@ export interface Analytics {
   workloads: MemberWorkload[];
 }
 
-function groupByUser(entries: readonly FinishedEntry[]): Map<string, FinishedEntry[]> {
-  const entriesByUser = new Map<string, FinishedEntry[]>();
-  for (const entry of entries) {
-    const userEntries = entriesByUser.get(entry.user_id) ?? [];
-    userEntries.push(entry);
-    entriesByUser.set(entry.user_id, userEntries);
-  }
-  return entriesByUser;
-}
-
 /** Covers everyone, or only `userId`. */
 export function buildAnalytics(
   source: ReportSource,
@@ -47,7 +37,7 @@ export function buildAnalytics(
   const violations = findBreakViolations(entries, source.workspace).filter(
     ({ isoDate }) => isoDate >= from && isoDate <= to,
   );
-  const entriesByUser = groupByUser(entries);
+  const entriesByUser = groupByKey(entries, (entry) => entry.user_id);
   const activeUserIds = source.tables.members
     .list()
     .filter((member) => member.status === 'active')

@@ -1,5 +1,6 @@
 import type { Project } from '../documents/project';
 import type { Workspace } from '../documents/workspace';
+import { getOrCreate } from '../maps/getOrCreate';
 import { ALL_TIME, aggregateEntries, type Aggregation } from '../revenue/aggregateEntries';
 import { getProjectFigures, type ProjectFigures } from '../revenue/projectFigures';
 import { selectPricing } from '../revenue/selectPricing';
@@ -52,9 +53,8 @@ export function groupReport(
   report.byProject.forEach(({ total }, projectId) => {
     const id =
       grouping === 'project' ? projectId : (tables.projects.get(projectId)?.client_id ?? null);
-    const group = groups.get(id) ?? { id, totals: createTotals() };
+    const group = getOrCreate(groups, id, () => ({ id, totals: createTotals() }));
     addTotals(group.totals, total);
-    groups.set(id, group);
   });
   return [...groups.values()]
     .filter((group) => group.totals.workMs > 0)

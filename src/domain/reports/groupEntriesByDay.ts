@@ -1,4 +1,5 @@
 import type { FinishedEntry } from '../documents/timeEntry';
+import { getOrCreate } from '../maps/getOrCreate';
 import { formatIsoDate, getDayRange } from '../time/days';
 import type { TimeRange } from '../time/ranges';
 
@@ -25,9 +26,8 @@ export function groupEntriesByDay(
       dayEnd = getDayRange(isoDate).end;
     }
     const key = `${isoDate}/${entry.user_id}`;
-    const group = groups.get(key) ?? { isoDate, userId: entry.user_id, entries: [] };
+    const group = getOrCreate(groups, key, () => ({ isoDate, userId: entry.user_id, entries: [] }));
     group.entries.push(entry);
-    groups.set(key, group);
   }
   return [...groups.values()];
 }

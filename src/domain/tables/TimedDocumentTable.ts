@@ -1,4 +1,5 @@
 import type { SyncFields } from '../documents/fields';
+import { getOrCreate } from '../maps/getOrCreate';
 import type { TimeRange } from '../time/ranges';
 import { getUtcWeekIndex } from '../time/utcWeeks';
 import { DocumentMap } from './DocumentMap';
@@ -70,8 +71,6 @@ export class TimedDocumentTable<T extends TimedDocument> extends DocumentTable<T
   private getBucket(document: T): DocumentMap<T> {
     if (document.end === null) return this.running;
     const weekIndex = getUtcWeekIndex(document.start);
-    const week = this.finishedByWeek.get(weekIndex) ?? new DocumentMap<T>();
-    this.finishedByWeek.set(weekIndex, week);
-    return week;
+    return getOrCreate(this.finishedByWeek, weekIndex, () => new DocumentMap<T>());
   }
 }

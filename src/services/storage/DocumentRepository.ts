@@ -5,6 +5,7 @@ import {
 } from '../../domain/documents/collections';
 import type { SyncFields } from '../../domain/documents/fields';
 import { MAX_ENTRY_DURATION_MS } from '../../domain/documents/limits';
+import { getOrCreate } from '../../domain/maps/getOrCreate';
 import { resolveConflict } from '../../domain/sync/resolveConflict';
 import type { TimeRange } from '../../domain/time/ranges';
 import { getUtcWeekIndex } from '../../domain/time/utcWeeks';
@@ -221,8 +222,6 @@ export class DocumentRepository {
   }
 
   private getPartition(name: string): Partition {
-    const partition = this.partitions.get(name) ?? new Map<string, SyncFields>();
-    this.partitions.set(name, partition);
-    return partition;
+    return getOrCreate(this.partitions, name, () => new Map());
   }
 }

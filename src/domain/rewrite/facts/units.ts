@@ -1,3 +1,4 @@
+import { getOrCreate } from '../../maps/getOrCreate';
 import { matchAt, type Quantity } from './token';
 
 /** Units that are part of the fact: "$500" matches neither "€500" nor "500". */
@@ -57,7 +58,7 @@ const MEASUREMENT_UNITS = {
 const UNITS_BY_SPELLING = new Map<string, string[]>();
 for (const [unit, spellings] of Object.entries({ ...AMOUNT_UNITS, ...MEASUREMENT_UNITS })) {
   for (const spelling of spellings.split('|')) {
-    UNITS_BY_SPELLING.set(spelling, [...(UNITS_BY_SPELLING.get(spelling) ?? []), unit]);
+    getOrCreate(UNITS_BY_SPELLING, spelling, () => []).push(unit);
   }
 }
 

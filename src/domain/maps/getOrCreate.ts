@@ -1,6 +1,7 @@
-export function getOrCreate<Value>(
-  map: Map<string, Value>,
-  key: string,
+/** Returns the value of `key` in `map`, after storing the result of `create` if it has none. */
+export function getOrCreate<Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
   create: () => NoInfer<Value>,
 ): Value {
   const existingValue = map.get(key);
