@@ -36,13 +36,14 @@ export function canSyncCalendars(membership: Membership): boolean {
   return hasFeature(membership.workspace.plan, 'calendars') && !findUploadRestriction(membership);
 }
 
-/** Returns the ids of `previousIds` that are still among `calendars`, or else the default ones. */
+/** Returns the ids of `previousIds` that are still among `calendars`, or else the default ones, or else all. */
 export function selectCalendarIds(
   calendars: readonly ProviderCalendar[],
   previousIds: readonly string[],
 ): string[] {
   const previous = calendars.filter(({ id }) => previousIds.includes(id));
-  const selected = previous.length > 0 ? previous : calendars.filter(({ isDefault }) => isDefault);
+  const defaults = calendars.filter(({ isDefault }) => isDefault);
+  const selected = [previous, defaults].find((group) => group.length > 0) ?? calendars;
   return selected.slice(0, MAX_CALENDAR_COUNT).map(({ id }) => id);
 }
 

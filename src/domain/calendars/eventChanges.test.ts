@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/documents';
 import { parseRange } from '../../../test/support/timeRanges';
 import { createDocumentTables } from '../tables/documentTables';
-import { buildTrackChanges, suggestProject } from './eventChanges';
+import { buildTrackChanges, listUntrackedEvents, suggestProject } from './eventChanges';
 
 const PROJECTS = [
   buildProject({ id: 'website' }),
@@ -59,4 +59,27 @@ test('buildTrackChanges leaves the entry of a tracked event unchanged', () => {
   expect(buildTrackChanges(tables, buildEvent(), null)).toEqual([
     { type: 'update', collection: 'externalEvents', id: 'event1', fields: { locked: true } },
   ]);
+});
+
+describe('listUntrackedEvents with events from two providers', () => {
+  function listEventIds(appleFields, timeEntries = []) {
+    const externalEvents = [
+      buildEvent(),
+      buildEvent({ id: 'event2', provider: 'apple', ...appleFields }),
+    ];
+    const tables = createDocumentTables(listRecords({ externalEvents, timeEntries }));
+    return listUntrackedEvents(tables, parseRange('12:00', '18:00')).map(({ id }) => id);
+  }
+
+  test('returns one copy of a meeting', () => {
+    expect(listEventIds({})).toEqual(['event1']);
+  });
+
+  test('returns no copy of a tracked meeting', () => {
+    expect(listEventIds({ locked: true }, [buildEntry({ id: 'user1_event2' })])).toEqual([]);
+  });
+
+  test('returns both of two simultaneous meetings with different titles', () => {
+    expect(listEventIds({ title: 'Dentist' })).toEqual(['event1', 'event2']);
+  });
 });

@@ -9,6 +9,7 @@ import { listRecentEntries } from '../entries/recentEntries';
 import { normalizeSearchText } from '../search/normalizeSearchText';
 import type { DocumentTables } from '../tables/documentTables';
 import type { TimeRange } from '../time/ranges';
+import { deduplicateEvents } from './deduplicateEvents';
 
 /** Every device derives the same id, so tracking `event` twice yields one entry. */
 function getTrackedEntryId(event: ExternalEvent): string {
@@ -21,7 +22,12 @@ function isEventTracked(tables: DocumentTables, event: ExternalEvent): boolean {
 
 /** Returns the events that overlap `range`, by start. A tracked event shows as its entry only. */
 export function listUntrackedEvents(tables: DocumentTables, range: TimeRange): ExternalEvent[] {
-  return tables.externalEvents.listInRange(range).filter((event) => !isEventTracked(tables, event));
+  // A sync deduplicates one provider, but the iPhone's calendars can repeat another provider's.
+  const events = deduplicateEvents(
+    tables.externalEvents.listInRange(range),
+    ({ locked }) => locked,
+  );
+  return events.filter((event) => !isEventTracked(tables, event));
 }
 
 /** Applies `fields` and locks the event, so that no later sync changes or removes it. */

@@ -35,6 +35,23 @@ test.each([
   expect(planEventWrites([buildEvent(fields)], new Map(), SYNC_WINDOW)).toEqual([]);
 });
 
+describe('a meeting in two calendars', () => {
+  const eventsById = new Map([
+    ['event2', { ...PROVIDER_EVENT, calendar_id: 'team' }],
+    ['event1', PROVIDER_EVENT],
+  ]);
+
+  test('planEventWrites stores it once', () => {
+    expect(planEventWrites([], eventsById, SYNC_WINDOW)).toMatchObject([{ id: 'event2' }]);
+  });
+
+  test('planEventWrites adds no copy after the user has renamed it', () => {
+    const stored = buildEvent({ title: 'Renamed', locked: true });
+
+    expect(planEventWrites([stored], eventsById, SYNC_WINDOW)).toEqual([]);
+  });
+});
+
 test('normalizeEventTitle shortens a long title without splitting an emoji', () => {
   expect(normalizeEventTitle(`${'a'.repeat(1999)}🎉🎉`)).toBe(`${'a'.repeat(1999)}🎉`);
 });

@@ -2,6 +2,7 @@ import { getChangedFields } from '../changes/editableFields';
 import type { ExternalEvent } from '../documents/externalEvent';
 import { MAX_DESCRIPTION_LENGTH } from '../documents/limits';
 import { intersectRanges, type TimeRange } from '../time/ranges';
+import { deduplicateEvents } from './deduplicateEvents';
 
 /** The fields of an event that come from its provider. */
 export type ProviderEvent = Pick<
@@ -27,16 +28,20 @@ export function isWriteNeeded({ event }: EventWrite, stored: ExternalEvent | und
   return event === null || Object.keys(getChangedFields<ProviderEvent>(stored, event)).length > 0;
 }
 
-/** Returns the writes after which `storedEvents` match `eventsById` inside `syncWindow`. */
+/** Returns the writes after which `storedEvents` match `eventsById` inside `syncWindow`, without duplicates. */
 export function planEventWrites(
   storedEvents: readonly ExternalEvent[],
   eventsById: ReadonlyMap<string, ProviderEvent>,
   syncWindow: TimeRange,
 ): EventWrite[] {
   const storedById = new Map(storedEvents.map((stored) => [stored.id, stored]));
-  const upserts = [...eventsById].map(([id, event]) => ({ id, event }));
+  const upserts = deduplicateEvents(
+    [...eventsById].map(([id, event]) => ({ ...event, id })),
+    ({ id }) => storedById.get(id)?.locked === true,
+  ).map(({ id, ...event }) => ({ id, event }));
+  const upsertIds = new Set(upserts.map(({ id }) => id));
   const removals = storedEvents
-    .filter((stored) => !eventsById.has(stored.id) && intersectRanges(stored, syncWindow))
+    .filter((stored) => !upsertIds.has(stored.id) && intersectRanges(stored, syncWindow))
     .map(({ id }) => ({ id, event: null }));
   return [...upserts, ...removals].filter((write) =>
     isWriteNeeded(write, storedById.get(write.id)),

@@ -179,6 +179,15 @@ describe('iPhone calendars', () => {
     });
   });
 
+  test('connect selects the read-only calendars of an iPhone that has no others', async () => {
+    const { connector, phoneCalendars, getConnection } = await createFixture('apple');
+    phoneCalendars.calendars = [{ id: 'rota', name: 'Rota', isDefault: false }];
+
+    await connector.connect();
+
+    expect(getConnection().calendar_ids).toEqual(['rota']);
+  });
+
   test('a withdrawn permission is recorded without sending an empty list', async () => {
     const { connector, phoneCalendars, syncCalendar, getConnection } =
       await connectProvider('apple');
