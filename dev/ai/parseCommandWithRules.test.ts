@@ -33,6 +33,22 @@ test.each([
   ],
   ['log a call from 11:30 to 1', { startTime: '11:30', durationMinutes: 90 }],
   ['track 1h30 website', { projectName: 'website', description: '', durationMinutes: 90 }],
+  ['log a call from 7 to 9pm', { startTime: '19:00', endTime: '21:00', durationMinutes: 120 }],
+  ['log a call from 5 to 7', { startTime: '17:00', endTime: '19:00', durationMinutes: 120 }],
+  ['log support from 1 to 4am', { startTime: '01:00', endTime: '04:00' }],
+  ['log support from 10pm to midnight', { endTime: '00:00', durationMinutes: 120 }],
+  ['log 25 minutes of review at 3 p.m.', { description: 'Review', startTime: '15:00' }],
+  ['Yesterday I spent three hours on Website', { date: '2027-01-12', projectName: 'Website' }],
+  ['Spent an hour on Website two days ago', { date: '2027-01-11', projectName: 'Website' }],
+  ['log 2 hours on 4 January', { date: '2027-01-04', description: '' }],
+  ['log 2 hours on December 30th', { date: '2026-12-30' }],
+  ['log 1 hour and 30 minutes', { durationMinutes: 90 }],
+  ['Switch to Website', { type: 'startTimer', projectName: 'Website' }],
+  ['start one on it', { type: 'startTimer', description: '' }],
+  ['Stop', { type: 'stopTimer' }],
+  ['Remind me to send the invoice', { type: 'addTodo', title: 'Send the invoice' }],
+  ['mark fix the footer as done', { type: 'completeTodo', title: 'Fix the footer' }],
+  ['archive the Website project', { type: 'setProjectStatus', projectName: 'Website' }],
   ['please log half an hour', { durationMinutes: 30 }],
   [
     'start a timer for code review on Website',
@@ -52,6 +68,13 @@ test.each([
   ],
 ])('parseCommandWithRules reads one action from %j', (transcript, action) => {
   expect(parseCommand(transcript)).toMatchObject([action]);
+});
+
+test('parseCommandWithRules reads two entries that share a verb and a date', () => {
+  expect(parseCommand('Log 2 hours on Website and 1 hour on Logo yesterday')).toMatchObject([
+    { projectName: 'Website', date: '2027-01-12', durationMinutes: 120 },
+    { projectName: 'Logo', date: '2027-01-12', durationMinutes: 60 },
+  ]);
 });
 
 test('parseCommandWithRules passes a created client and project on to later actions', () => {

@@ -4,10 +4,10 @@ import { RANGE_PRESETS } from '../../src/domain/reports/dateRanges';
 import type { ActionOfType, SpokenNames, VoiceAction } from '../../src/domain/voice/voiceAction';
 import { parseTodoPhrase } from './extractTodosWithRules';
 import { capitalizeSentence } from './rewriteWithRules';
-import { extractDate, extractTimes } from './spokenTime';
+import { extractDate, extractTimes, moveLeadingDate, splitEntryPhrases } from './spokenTime';
 
 const VERBS =
-  'create|add|new|log|track|record|i (?:worked|spent)|start|stop|complete|finish|tick off|mark|set|archive|reopen|show|how (?:many|much)';
+  'create|add|new|log|track|record|(?:i )?(?:worked|spent)|remind me|switch to|start|stop|complete|finish|tick off|mark|set|archive|reopen|show|how (?:many|much)';
 const CLAUSE_SEPARATOR_PATTERN = new RegExp(
   `(?:[,;.?!]| and| then)+ (?:also |please )?(?=(?:${VERBS})\\b)`,
   'i',
@@ -30,6 +30,8 @@ function extractNames(text: string, input: CommandInput): SpokenNames & { subjec
   for (const phrase of phrases) {
     const [, preposition = '', kind = '', name = ''] =
       /^(\w+) (?:the )?(?:(client|project) )?(.*?)(?: project)?,?$/i.exec(phrase) ?? [];
+    // `inheritNames` supplies what "it" refers to.
+    if (name === 'it') continue;
     const isProperName = /^\p{Lu}/u.test(name);
     if (/client/i.test(kind)) names.clientName = name;
     else if (kind || includesName(input.projectNames, name)) names.projectName = name;
@@ -53,22 +55,20 @@ function extractNames(text: string, input: CommandInput): SpokenNames & { subjec
 /** Splits "<project> for <client>". */
 function parseProjectPhrase(text: string) {
   const [projectName = '', clientName = null] = text.split(/ for (?:client )?/i);
-  return { projectName, clientName };
+  return { projectName: projectName.replace(/^the (.+) project$/i, '$1'), clientName };
 }
 
-function parseLogTime(text: string, input: CommandInput): VoiceAction | null {
-  const { date, rest: textWithoutDate } = extractDate(text, input.localDate);
-  const { startTime, minutes, rest } = extractTimes(textWithoutDate);
-  if (minutes === null) return null;
-  const { subject, ...names } = extractNames(rest, input);
-  return {
-    type: 'logTime',
-    ...names,
-    description: subject,
-    date,
-    startTime,
-    durationMinutes: minutes,
-  };
+/** An entry without a date of its own takes the first date in `text`. */
+function parseLogTime(text: string, input: CommandInput): VoiceAction[] {
+  const defaultDate = extractDate(text, input.localDate).date ?? input.localDate;
+  return splitEntryPhrases(text).flatMap((phrase): VoiceAction[] => {
+    const { date, rest: textWithoutDate } = extractDate(phrase, input.localDate);
+    const { minutes, rest, ...clockTimes } = extractTimes(textWithoutDate);
+    if (minutes === null) return [];
+    const { subject, ...names } = extractNames(rest, input);
+    const times = { ...clockTimes, date: date ?? defaultDate, durationMinutes: minutes };
+    return [{ type: 'logTime', ...names, ...times, description: subject }];
+  });
 }
 
 function parseStartTimer(text: string, input: CommandInput): VoiceAction {
@@ -102,8 +102,15 @@ function createStatusParser(status: ActionOfType<'setProjectStatus'>['status']) 
   });
 }
 
+/** `text` names a project if it is known or capitalised, and otherwise a todo. */
+function parseMarkDone(text: string, input: CommandInput): VoiceAction {
+  const { projectName } = parseProjectPhrase(text);
+  const isProject = includesName(input.projectNames, projectName) || /^\p{Lu}/u.test(projectName);
+  return isProject ? createStatusParser('done')(text) : parseCompleteTodo(text, input);
+}
+
 /** The first pattern that matches a clause applies, and its parser receives the captured text. */
-const GRAMMAR: [RegExp, (text: string, input: CommandInput) => VoiceAction | null][] = [
+const GRAMMAR: [RegExp, (text: string, input: CommandInput) => VoiceAction | VoiceAction[]][] = [
   [
     /^(?:create|add|new)(?: a)?(?: new)? client(?: called| named)? (.+)/i,
     (clientName) => ({ type: 'createClient', clientName }),
@@ -113,13 +120,13 @@ const GRAMMAR: [RegExp, (text: string, input: CommandInput) => VoiceAction | nul
     (text) => ({ type: 'createProject', ...parseProjectPhrase(text) }),
   ],
   [/^(?:create|add|new)(?: a)?(?: new)? (?:to-?do|task):? (.+)/i, parseAddTodo],
-  [/^stop(?: the| my)? (?:timer|tracking|clock)/i, () => ({ type: 'stopTimer' })],
-  [/^start(?: a| the| my)?(?: new)? (?:timer|tracking|working)(.*)/i, parseStartTimer],
+  [/^remind me (to .+)/i, parseAddTodo],
+  [/^stop(?:$|(?: the| my)? (?:timer|tracking|clock|working))/i, () => ({ type: 'stopTimer' })],
+  [/^start(?: a| the| my)?(?: new)? (?:timer|tracking|working|one)\b(.*)/i, parseStartTimer],
+  [/^switch to (.+)/i, parseStartTimer],
   [/^mark(?: the)? (?:to-?do|task) (.+?)(?: as)? (?:done|completed?)$/i, parseCompleteTodo],
-  [
-    /^(?:mark|set)(?: project)? (.+?)(?: as| to)? (?:done|completed?)$/i,
-    createStatusParser('done'),
-  ],
+  [/^(?:mark|set) project (.+?)(?: as| to)? (?:done|completed?)$/i, createStatusParser('done')],
+  [/^(?:mark|set) (.+?)(?: as| to)? (?:done|completed?)$/i, parseMarkDone],
   [/^(?:mark|set)(?: project)? (.+?)(?: as| to)? active$/i, createStatusParser('active')],
   [/^(?:mark|set)(?: project)? (.+?)(?: as| to)? archived$/i, createStatusParser('archived')],
   [/^(?:complete|finish) project (.+)/i, createStatusParser('done')],
@@ -127,15 +134,23 @@ const GRAMMAR: [RegExp, (text: string, input: CommandInput) => VoiceAction | nul
   [/^reopen(?: project)? (.+)/i, createStatusParser('active')],
   [/^(?:complete|finish|tick off)(?: the)?(?: to-?do| task)? (.+)/i, parseCompleteTodo],
   [/^(?:show|open|how many|how much)\b(.*\b(?:report|hours|time|revenue)\b.*)/i, parseReport],
-  [/^(?:log|track|record|add|i worked|i spent) (.+)/i, parseLogTime],
+  [/^(?:log|track|record|add|(?:i )?(?:worked|spent)) (.+)/i, parseLogTime],
 ];
 
-function parseClause(clause: string, input: CommandInput): VoiceAction | null {
+function parseClause(clause: string, input: CommandInput): VoiceAction[] {
   for (const [pattern, parseText] of GRAMMAR) {
     const match = pattern.exec(clause);
-    if (match) return parseText(match[1] ?? '', input);
+    if (match) return [parseText(match[1] ?? '', input)].flat();
   }
-  return null;
+  return [];
+}
+
+function listClauses(transcript: string): string[] {
+  return transcript
+    .replace(/\s+/g, ' ')
+    .replace(/(?<=\d ?)([ap])\.m\./gi, '$1m')
+    .split(CLAUSE_SEPARATOR_PATTERN)
+    .map((clause) => moveLeadingDate(clause.replace(COURTESY_PATTERN, '')));
 }
 
 /** Gives `action` the names that the command has `created`, unless it names its own. */
@@ -153,21 +168,17 @@ export function parseCommandWithRules(input: CommandInput): VoiceAction[] {
   const projectNames = [...input.projectNames];
   let created: SpokenNames = { projectName: null, clientName: null };
 
-  for (const clause of input.transcript.replace(/\s+/g, ' ').split(CLAUSE_SEPARATOR_PATTERN)) {
-    const parsed = parseClause(clause.replace(COURTESY_PATTERN, ''), {
-      ...input,
-      clientNames,
-      projectNames,
-    });
-    if (!parsed) continue;
-    const action = inheritNames(parsed, created);
-    actions.push(action);
-    if (action.type === 'createClient') {
-      clientNames.push(action.clientName);
-      created = { projectName: null, clientName: action.clientName };
-    } else if (action.type === 'createProject') {
-      projectNames.push(action.projectName);
-      created = { projectName: action.projectName, clientName: action.clientName };
+  for (const clause of listClauses(input.transcript)) {
+    for (const parsed of parseClause(clause, { ...input, clientNames, projectNames })) {
+      const action = inheritNames(parsed, created);
+      actions.push(action);
+      if (action.type === 'createClient') {
+        clientNames.push(action.clientName);
+        created = { projectName: null, clientName: action.clientName };
+      } else if (action.type === 'createProject') {
+        projectNames.push(action.projectName);
+        created = { projectName: action.projectName, clientName: action.clientName };
+      }
     }
   }
   return actions;

@@ -50,7 +50,9 @@ test('proposeActions sends the action schema without limits', async () => {
 test('proposeActions completes omitted optional fields with null', async () => {
   await expect(requestActions(buildStructuredCompletion({ actions: [LOG_TIME] }))).resolves.toEqual(
     {
-      actions: [{ ...LOG_TIME, projectName: null, clientName: null, startTime: null }],
+      actions: [
+        { ...LOG_TIME, projectName: null, clientName: null, startTime: null, endTime: null },
+      ],
       discardReasons: [],
     },
   );

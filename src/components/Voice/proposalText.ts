@@ -1,4 +1,3 @@
-import { MS_PER_MINUTE } from '../../domain/time/units';
 import { formatEstimate } from '../../domain/todos/todoForm';
 import type { PlanError, ProposalPlan } from '../../domain/voice/proposal';
 import { formatDate } from '../../locales/dateFormats';
@@ -12,20 +11,18 @@ export function joinParts(...parts: (string | false | undefined)[]): string {
 }
 
 export function formatHeadline({ action, names, times, report }: ProposalPlan): string {
+  const duration = times?.end ? formatDurationWithUnits(times.end - times.start) : '';
   switch (action.type) {
     case 'createClient':
       return action.clientName;
     case 'createProject':
       return action.projectName;
     case 'logTime':
-      return joinParts(
-        formatDurationWithUnits(action.durationMinutes * MS_PER_MINUTE),
-        action.description,
-      );
+      return joinParts(duration, action.description);
     case 'startTimer':
       return action.description;
     case 'stopTimer':
-      return times?.end ? formatDurationWithUnits(times.end - times.start) : '';
+      return duration;
     case 'addTodo':
     case 'completeTodo':
       return names?.todo ?? action.title;

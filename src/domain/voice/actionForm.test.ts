@@ -14,6 +14,7 @@ test.each([
     description: '',
     date: '2027-01-13',
     startTime: '09:00',
+    endTime: null,
     durationMinutes: 5,
   },
   START_TIMER,
@@ -24,7 +25,7 @@ test.each([
 ])('an unedited $type form parses to the same action', (action) => {
   const values = getActionFormValues({
     action,
-    times: { start: parseTime('09:00') },
+    times: { start: parseTime('09:00'), end: parseTime('09:05') },
     report: PERIOD,
   });
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { ProjectFields } from '../documents/project';
 import type { DateRange } from '../reports/dateRanges';
 import { formatIsoDate } from '../time/days';
+import { MS_PER_MINUTE } from '../time/units';
 import { formatEstimate, parseEstimateMinutes } from '../todos/todoForm';
 import type { Proposal, ProposalPlan } from './proposal';
 import { voiceActionSchema, type VoiceAction } from './voiceAction';
@@ -30,7 +31,6 @@ function getSpokenValues(action: VoiceAction): ActionFormValues {
     ...('projectName' in action && { projectName: action.projectName ?? '' }),
     ...('clientName' in action && { clientName: action.clientName ?? '' }),
     ...('status' in action && { status: action.status }),
-    ...('durationMinutes' in action && { durationMinutes: formatEstimate(action.durationMinutes) }),
     ...('estimateMinutes' in action && {
       estimateMinutes:
         action.estimateMinutes === null ? '' : formatEstimate(action.estimateMinutes),
@@ -41,7 +41,11 @@ function getSpokenValues(action: VoiceAction): ActionFormValues {
 export function getActionFormValues({ action, times, report }: ProposalPlan): ActionFormValues {
   return {
     ...getSpokenValues(action),
-    ...(action.type === 'logTime' && { start: times?.start }),
+    ...(action.type === 'logTime' &&
+      times?.end && {
+        start: times.start,
+        durationMinutes: formatEstimate((times.end - times.start) / MS_PER_MINUTE),
+      }),
     period: report,
   };
 }

@@ -18,6 +18,7 @@ const LOG_TIME = {
   description: 'Design',
   date: TEST_DATE,
   startTime: null,
+  endTime: null,
   durationMinutes: 120,
 };
 const START_TIMER = { type: 'startTimer', description: '' };
@@ -255,4 +256,17 @@ describe('a duration without a clock time', () => {
 
     expect(plan.note).toBe('overlaps');
   });
+});
+
+test.each([
+  ['2026-03-28', '2026-03-29T04:00:00+02:00'],
+  ['2026-10-24', '2026-10-25T04:00:00+01:00'],
+])('22:00 to 04:00 from %s ends at the spoken time after the clock change', (date, expectedEnd) => {
+  setProcessTimeZone('Europe/Berlin');
+
+  const [plan] = planActions([
+    { ...LOG_TIME, date, startTime: '22:00', endTime: '04:00', durationMinutes: 360 },
+  ]);
+
+  expect(plan.times.end).toBe(Date.parse(expectedEnd));
 });

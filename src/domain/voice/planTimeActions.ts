@@ -25,8 +25,11 @@ function listOwnEntries(entries: readonly TimeEntry[], { edits, member }: PlanSc
 /** Returns the times of `action` if it logs time at a clock time. */
 function getSpokenRange(action: VoiceAction): TimeRange | null {
   if (action.type !== 'logTime' || action.startTime === null) return null;
-  const start = dayjs(`${action.date}T${action.startTime}`).valueOf();
-  return { start, end: start + action.durationMinutes * MS_PER_MINUTE };
+  const { date, startTime, endTime, durationMinutes } = action;
+  const start = dayjs(`${date}T${startTime}`).valueOf();
+  if (endTime === null) return { start, end: start + durationMinutes * MS_PER_MINUTE };
+  const endDate = endTime < startTime ? addDays(date, 1) : date;
+  return { start, end: dayjs(`${endDate}T${endTime}`).valueOf() };
 }
 
 /** Covers the next day too, for an entry that crosses midnight. A timer occupies the rest of today. */

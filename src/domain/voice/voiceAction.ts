@@ -10,6 +10,7 @@ import { MS_PER_MINUTE } from '../time/units';
 
 const optionalNameSchema = nameSchema.nullable().default(null);
 const dateSchema = z.string().refine(isReportDate);
+const clockTimeSchema = z.iso.time({ precision: -1 }).nullable().default(null);
 const NAME_FIELDS = { projectName: optionalNameSchema, clientName: optionalNameSchema };
 
 /** One step of a voice command. It names documents as they were spoken, and holds no ids. */
@@ -22,7 +23,9 @@ export const voiceActionSchema = z.discriminatedUnion('type', [
     description: descriptionSchema,
     date: dateSchema,
     /** HH:mm in the device's zone. Null places the entry in a free gap of `date`. */
-    startTime: z.iso.time({ precision: -1 }).nullable().default(null),
+    startTime: clockTimeSchema,
+    /** With `startTime` it overrides `durationMinutes`, in which the model ignores a clock change. */
+    endTime: clockTimeSchema,
     durationMinutes: z
       .int()
       .min(MIN_ENTRY_DURATION_MS / MS_PER_MINUTE, 'entryTooShort')
