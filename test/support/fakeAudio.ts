@@ -1,9 +1,12 @@
+import { useEffect } from 'react';
+
 // Replaces expo-audio, whose native module is required at import.
 
 const DEFAULT_STATE = {
   isGranted: true,
   decibels: -20,
   isRecording: false,
+  isReleased: false,
   isSessionActive: false,
 };
 
@@ -13,21 +16,40 @@ export function resetFakeMicrophone() {
   Object.assign(fakeMicrophone, DEFAULT_STATE);
 }
 
+function assertNotReleased() {
+  if (fakeMicrophone.isReleased) throw new Error('The recorder was used after its release');
+}
+
 const recorder = {
-  uri: 'file:///cache/recording.m4a',
+  get uri() {
+    assertNotReleased();
+    return 'file:///cache/recording.m4a';
+  },
   async prepareToRecordAsync() {},
   record() {
     fakeMicrophone.isRecording = true;
   },
   async stop() {
+    assertNotReleased();
     fakeMicrophone.isRecording = false;
   },
   getStatus: () => ({ metering: fakeMicrophone.decibels }),
 };
 
+/** Unmounting releases the native recorder, which stops it and makes later calls throw. */
+function useAudioRecorder() {
+  useEffect(() => {
+    fakeMicrophone.isReleased = false;
+    return () => {
+      Object.assign(fakeMicrophone, { isReleased: true, isRecording: false });
+    };
+  }, []);
+  return recorder;
+}
+
 export const fakeAudioModule = {
   RecordingPresets: { HIGH_QUALITY: {} },
-  useAudioRecorder: () => recorder,
+  useAudioRecorder,
   requestRecordingPermissionsAsync: async () => ({ granted: fakeMicrophone.isGranted }),
   async setAudioModeAsync() {},
   async setIsAudioActiveAsync(isActive: boolean) {
