@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { getTestCredential } from '../../test/support/calendarServices';
 import { TEST_USER, buildClient, buildMember, buildWorkspace } from '../../test/support/documents';
 import { createFakeServices } from '../../test/support/fakeServices';
 import { createErasableStorage } from '../services/storage/erasableStorage';
@@ -145,5 +146,32 @@ describe('deleteAccount', () => {
     const { getAppState } = await launchSession(services);
 
     expect(getAppState().tables.clients.list()).toHaveLength(1);
+  });
+});
+
+describe('calendar tokens', () => {
+  test('a signed-in launch keeps the token', async () => {
+    const services = createFakeServices();
+    await getTestCredential(services).write('token');
+
+    await launchSession(services);
+
+    expect(await getTestCredential(services).read()).toBe('token');
+  });
+
+  test.each([
+    ['launch', launchSession],
+    ['sign-in', (services) => signInAs(services, 'user2')],
+  ])('the next %s removes a token that sign-out failed to remove', async (_name, startSession) => {
+    const { services, signOut } = await launchWithClient();
+    const { keychain } = services.calendars;
+    await getTestCredential(services).write('token');
+    jest.spyOn(keychain, 'removeItem').mockRejectedValueOnce(new Error('Keychain unavailable'));
+    await signOut();
+    await setImmediate();
+
+    await startSession(services);
+
+    expect(keychain.values.size).toBe(0);
   });
 });

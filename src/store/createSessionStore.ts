@@ -56,8 +56,8 @@ export function createSessionStore(
   );
 
   /** Never rejects, because a keychain failure must not keep the user signed in. */
-  async function removeCalendarCredentials(user: SessionUser): Promise<void> {
-    await services.calendars.credentials?.removeUserCredentials(user.id).catch(() => undefined);
+  async function removeCalendarCredentials(): Promise<void> {
+    await services.calendars.credentials?.removeAllCredentials().catch(() => undefined);
   }
 
   return createStore<SessionState>()((set, get) => {
@@ -97,7 +97,9 @@ export function createSessionStore(
       if ('user' in session && session.user.id === user?.id) return;
       if (session.status === 'signedOut' && !user) return;
       await flushStorage();
-      if ('user' in session) await removeCalendarCredentials(session.user);
+      // A signed-out launch and a sign-in also remove what a keychain failure or an uninstall left.
+      const isSignedInLaunch = session.status === 'launching' && user !== null;
+      if (!isSignedInLaunch) await removeCalendarCredentials();
       await cache.writeUser(user);
       if (user) await openSession(user);
       else set({ session: { status: 'signedOut' } });
@@ -107,7 +109,7 @@ export function createSessionStore(
       try {
         await services.storage.erasePrefix(getUserKeyPrefix(user.id));
       } finally {
-        await removeCalendarCredentials(user);
+        await removeCalendarCredentials();
         await cache.writeUser(null);
         await services.auth.signOut();
         set({ session: { status: 'signedOut', isAccountDeleted: true } });

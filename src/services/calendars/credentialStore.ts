@@ -12,39 +12,37 @@ export interface Credential {
 
 export interface CredentialStore {
   getCredential(userId: string, connectionId: string): Credential;
-  /** Removes the credentials of `userId` in every workspace. */
-  removeUserCredentials(userId: string): Promise<void>;
+  removeAllCredentials(): Promise<void>;
 }
 
-/** A user's credentials share one key, because a keychain cannot list its keys at sign-out. */
-function getUserKey(userId: string): string {
-  return `calendars.${userId}`;
-}
+/** All credentials share one key, because a keychain cannot list its keys at sign-out. */
+const KEYCHAIN_KEY = 'calendars';
 
 export function createCredentialStore(deviceKeychain: Keychain): CredentialStore {
   const keychain = createChunkedKeychain(deviceKeychain);
   const enqueue = createSerialQueue();
 
-  function getCredential(userId: string, connectionId: string): Credential {
-    const key = getUserKey(userId);
+  async function readValues(): Promise<Record<string, string>> {
+    return JSON.parse((await keychain.getItem(KEYCHAIN_KEY)) || '{}');
+  }
 
-    async function readValues(): Promise<Record<string, string>> {
-      return JSON.parse((await keychain.getItem(key)) || '{}');
-    }
+  function getCredential(userId: string, connectionId: string): Credential {
+    const valueKey = `${userId}/${connectionId}`;
 
     function updateValue(getNewValue: (value: string | undefined) => string | undefined) {
       return enqueue(async () => {
         const values = await readValues();
-        const newValue = getNewValue(values[connectionId]);
-        if (newValue === values[connectionId]) return;
+        const newValue = getNewValue(values[valueKey]);
+        if (newValue === values[valueKey]) return;
         // JSON omits an undefined value.
-        const json = JSON.stringify({ ...values, [connectionId]: newValue });
-        await (json === '{}' ? keychain.removeItem(key) : keychain.setItem(key, json));
+        const json = JSON.stringify({ ...values, [valueKey]: newValue });
+        if (json === '{}') await keychain.removeItem(KEYCHAIN_KEY);
+        else await keychain.setItem(KEYCHAIN_KEY, json);
       });
     }
 
     return {
-      read: async () => (await enqueue(readValues))[connectionId] ?? null,
+      read: async () => (await enqueue(readValues))[valueKey] ?? null,
       write: (value) => updateValue(() => value),
       replace: (oldValue, newValue) =>
         updateValue((value) => (value === oldValue ? newValue : value)),
@@ -54,6 +52,6 @@ export function createCredentialStore(deviceKeychain: Keychain): CredentialStore
 
   return {
     getCredential,
-    removeUserCredentials: (userId) => enqueue(() => keychain.removeItem(getUserKey(userId))),
+    removeAllCredentials: () => enqueue(() => keychain.removeItem(KEYCHAIN_KEY)),
   };
 }
