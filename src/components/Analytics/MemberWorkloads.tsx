@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { MemberWorkload } from '../../domain/reports/buildAnalytics';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { useAppStore } from '../../hooks/useAppStore';
+import { joinDetails } from '../../locales/joinDetails';
 import { BreakdownRow } from '../Report/BreakdownRow';
 import { getFilterLabel } from '../Report/filterOptions';
 import { PagedList } from '../Report/PagedList';
@@ -51,7 +52,7 @@ function WorkloadRow({ workload, maxMs, onPress }: WorkloadRowProps) {
   return (
     <BreakdownRow
       title={name}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(details)}
       workMs={workload.workMs}
       maxMs={maxMs}
       onPress={onPress}

@@ -5,6 +5,7 @@ import type { ClientSummary } from '../../domain/clients/clientSummaries';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { joinDetails } from '../../locales/joinDetails';
 import { formatMoney } from '../../locales/moneyFormats';
 import { translator } from '../../locales/translator';
 import { TONE_COLORS } from '../../theme/palettes';
@@ -40,9 +41,7 @@ export function ClientCard({ summary }: ClientCardProps) {
   const currency = useAppStore((state) => state.workspace.currency);
   const { client, month, unbilled, budgetWarnings } = summary;
   const monthText = useMonthText(month);
-  const details = [client.archived && t('catalog.statuses.archived'), monthText]
-    .filter(Boolean)
-    .join(' · ');
+  const details = joinDetails([client.archived && t('catalog.statuses.archived'), monthText]);
   // Time without a rate has no value yet, but it is still to be billed.
   const amount =
     unbilled.revenue > 0n

@@ -4,6 +4,7 @@ import type { EntryCsvRow, SkippedRow } from '../../domain/csv/csvRows';
 import type { NewCatalogItem } from '../../domain/csv/ImportCatalog';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { formatClockTime, formatDate } from '../../locales/dateFormats';
+import { joinDetails } from '../../locales/joinDetails';
 import { ListRow } from '../UI/ListRow';
 import { StatusTag } from '../UI/StatusTag';
 
@@ -42,9 +43,7 @@ export function ImportPreviewRow({ item }: ImportPreviewRowProps) {
     );
   }
 
-  const projectText = [item.projectName || t('common.noProject'), item.clientName]
-    .filter(Boolean)
-    .join(' · ');
+  const projectText = joinDetails([item.projectName || t('common.noProject'), item.clientName]);
   const timeText = `${formatDate(item.start, 'weekdayDayMonthYear')}, ${formatClockTime(item.start)} – ${formatClockTime(item.end)}`;
   return (
     <ListRow

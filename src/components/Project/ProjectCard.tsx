@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { ProjectSummary } from '../../domain/projects/projectSummaries';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { joinDetails } from '../../locales/joinDetails';
 import { getProjectShades } from '../../theme/projectColors';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -27,7 +28,7 @@ export function ProjectCard({ summary }: ProjectCardProps) {
   const budget = isHistoryLoaded ? summary.budget : null;
   const statusText = project.status !== 'active' && t(`catalog.statuses.${project.status}`);
   const monthText = useMonthText(month);
-  const details = [statusText, monthText].filter(Boolean).join(' · ');
+  const details = joinDetails([statusText, monthText]);
 
   return (
     <Card stripeColor={getProjectShades(project.color, scheme).solid} style={styles.card}>

@@ -6,6 +6,7 @@ import { groupReport, type Grouping, type Report } from '../../domain/reports/bu
 import { UNASSIGNED_ID } from '../../domain/reports/reportFilter';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDerivedState, type DocumentState } from '../../hooks/useDerivedState';
+import { joinDetails } from '../../locales/joinDetails';
 import { formatMoney } from '../../locales/moneyFormats';
 import { selectIsAdmin } from '../../store/selectors';
 import { getProjectShades } from '../../theme/projectColors';
@@ -64,9 +65,10 @@ export function Breakdown({ report, onOpenEntries }: BreakdownProps) {
           <BreakdownRow
             key={id}
             title={name}
-            subtitle={[clientName, isAdmin && totals.isProvisional && t('report.provisional')]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails([
+              clientName,
+              isAdmin && totals.isProvisional && t('report.provisional'),
+            ])}
             workMs={totals.workMs}
             maxMs={report.total.workMs}
             amountText={isAdmin ? formatMoney(totals.revenue, currency) : undefined}

@@ -13,6 +13,7 @@ import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDerivedState, type DocumentState } from '../../hooks/useDerivedState';
 import { formatDate } from '../../locales/dateFormats';
+import { joinDetails } from '../../locales/joinDetails';
 import { selectIsAdmin } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
 import { EntryRow } from '../Entry/EntryRow';
@@ -77,7 +78,7 @@ function TotalLine({ total }: { total: Totals }) {
   ];
   return (
     <Typography weight="semibold" isTabular>
-      {parts.filter(Boolean).join(' · ')}
+      {joinDetails(parts)}
     </Typography>
   );
 }
@@ -94,7 +95,7 @@ function GroupHeading({ isoDate, userId }: EntryGroup) {
       color="textSecondary"
       style={styles.heading}
     >
-      {[formatDate(isoDate, 'weekdayDayMonthYear'), memberName].filter(Boolean).join(' · ')}
+      {joinDetails([formatDate(isoDate, 'weekdayDayMonthYear'), memberName])}
     </Typography>
   );
 }

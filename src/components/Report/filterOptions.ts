@@ -5,6 +5,7 @@ import { compareByName } from '../../domain/projects/listQuery';
 import { UNASSIGNED_ID } from '../../domain/reports/reportFilter';
 import { findMemberName, listReportMembers } from '../../domain/reports/reportMembers';
 import type { DocumentState } from '../../hooks/useDerivedState';
+import { joinDetails } from '../../locales/joinDetails';
 import { translator } from '../../locales/translator';
 import type { FilterName } from '../../types/reportRoutes';
 
@@ -79,7 +80,7 @@ function listProjectOptions(state: DocumentState, clientId?: string): FilterOpti
         id,
         label: name,
         color,
-        description: details.filter(Boolean).join(' · '),
+        description: joinDetails(details),
         isArchived,
       };
     })

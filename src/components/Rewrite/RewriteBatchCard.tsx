@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatClockTime, formatDate } from '../../locales/dateFormats';
+import { joinDetails } from '../../locales/joinDetails';
 import type { RewriteBatchItem } from '../../store/createRewriteBatch';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../UI/Button';
@@ -27,11 +28,11 @@ export function RewriteBatchCard(props: RewriteBatchCardProps) {
   return (
     <Card style={styles.card}>
       <Typography variant="label" color="textSecondary" numberOfLines={1}>
-        {[
+        {joinDetails([
           formatDate(start, 'weekdayDayMonth'),
           formatClockTime(start),
           input.projectName ?? t('common.noProject'),
-        ].join(' · ')}
+        ])}
       </Typography>
       {outcome.status === 'proposed' || outcome.status === 'mismatched' ? (
         <ItemProposal {...props} proposal={outcome.text} />

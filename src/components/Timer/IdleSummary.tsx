@@ -5,6 +5,7 @@ import { formatIsoDate } from '../../domain/time/days';
 import { MS_PER_MINUTE } from '../../domain/time/units';
 import { useClockValue } from '../../hooks/useClock';
 import { formatClockTime, formatDate } from '../../locales/dateFormats';
+import { joinDetails } from '../../locales/joinDetails';
 import { getProjectShades } from '../../theme/projectColors';
 import { useTheme } from '../../theme/useTheme';
 import { formatDurationWithUnits } from '../Entry/entryText';
@@ -31,7 +32,7 @@ export function IdleSummary({ entry, idleStart }: IdleSummaryProps) {
     formatIsoDate(idleStart) === formatIsoDate(now)
       ? formatClockTime(idleStart)
       : `${formatDate(idleStart, 'dayMonth')} ${formatClockTime(idleStart)}`;
-  const name = [entry.description.trim(), project?.name].filter(Boolean).join(' · ');
+  const name = joinDetails([entry.description.trim(), project?.name]);
   return (
     <Card stripeColor={getProjectShades(project?.color, scheme).solid}>
       <Typography variant="subtitle" weight="semibold" isTabular>

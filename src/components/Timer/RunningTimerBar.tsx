@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { joinDetails } from '../../locales/joinDetails';
 import { selectRunningEntry } from '../../store/selectors';
 import { getProjectShades } from '../../theme/projectColors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
@@ -25,8 +26,7 @@ export function RunningTimerBar() {
   const color = entry.is_break ? null : project?.color;
   const shades = getProjectShades(color, scheme);
   const category = entry.is_break ? t('common.break') : project?.name;
-  const name =
-    [entry.description.trim(), category].filter(Boolean).join(' · ') || t('timer.addDetails');
+  const name = joinDetails([entry.description.trim(), category]) || t('timer.addDetails');
   return (
     <Touchable
       aria-label={t('timer.open', { name })}

@@ -9,6 +9,7 @@ import type { TodoProgress } from '../../domain/todos/todoProgress';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { joinDetails } from '../../locales/joinDetails';
 import { selectIsAdmin } from '../../store/selectors';
 import { MAIN_ACTION_SIZE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { defineStyles } from '../../theme/useTheme';
@@ -74,7 +75,7 @@ export function TodoRow({ project, progress: { todo, trackedMs, overrunMs } }: T
             color={showsOverrun ? 'dangerText' : 'textSecondary'}
             isTabular
           >
-            {details.join(' · ')}
+            {joinDetails(details)}
           </Typography>
         )}
       </Touchable>
