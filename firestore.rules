@@ -30,14 +30,18 @@ service cloud.firestore {
       return isSignedIn() && getMember(workspaceId).status == 'active';
     }
 
+    function hasAdminRole(workspaceId) {
+      return getMember(workspaceId).role in ['owner', 'admin'];
+    }
+
     function isAdmin(workspaceId) {
-      return isActiveMember(workspaceId) && getMember(workspaceId).role in ['owner', 'admin'];
+      return isActiveMember(workspaceId) && hasAdminRole(workspaceId);
     }
 
     // Anyone but the workspace's owner needs the Team plan.
     function hasPlan(workspaceId, soloPlans) {
       let workspace = get(/databases/$(database)/documents/workspaces/$(workspaceId)).data;
-      return workspace.plan == 'team' || (workspace.plan in soloPlans && isCaller(workspace.owner_id));
+      return workspace.plan == 'team' || (workspace.plan in soloPlans && workspace.owner_id == request.auth.uid);
     }
 
     function hasPlus(workspaceId) {
@@ -53,7 +57,7 @@ service cloud.firestore {
     }
 
     function canUseProject(workspaceId, projectId) {
-      return isAdmin(workspaceId)
+      return hasAdminRole(workspaceId)
         || isAssigned(get(/databases/$(database)/documents/projects/$(projectId)).data, workspaceId);
     }
 
@@ -85,14 +89,14 @@ service cloud.firestore {
 
     function isOwnWrite(documentId, ownerField) {
       let data = request.resource.data;
-      return isCaller(data[ownerField])
+      return isActiveMember(data.workspace_id)
+        && data[ownerField] == request.auth.uid
         && (resource == null || (isUnchanged(ownerField) && isUnchanged('workspace_id')))
         && isId(documentId) && data.id == documentId
         && isId(data.workspace_id)
         && isTimestamp(data.updated_at)
         && (data.deleted_at == null || isTimestamp(data.deleted_at))
-        && data.synced_at == request.time
-        && isActiveMember(data.workspace_id);
+        && data.synced_at == request.time;
     }
 
     function canSync(documentId, ownerField) {
@@ -104,7 +108,7 @@ service cloud.firestore {
     // Field types
 
     function isId(value) {
-      return value is string && value.matches('[A-Za-z0-9_-]{1,256}');
+      return value is string && value.size() <= 256 && value.matches('[A-Za-z0-9_-]+');
     }
 
     function isOptionalId(value) {
