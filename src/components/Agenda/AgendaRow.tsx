@@ -5,11 +5,10 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import type { TimeEntry } from '../../domain/documents/timeEntry';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { EntryRow } from '../Entry/EntryRow';
 import { useDeleteEntries } from '../Entry/useDeleteEntries';
-import { Icon } from '../UI/Icon';
-import { Touchable } from '../UI/Touchable';
+import { StartStopButton } from '../UI/StartStopButton';
 import { SelectionIcon } from './SelectionIcon';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -89,26 +88,14 @@ function TimerControl({ entry, onPress }: { entry: TimeEntry; onPress: () => voi
   const isRunning = entry.end === null;
   const name = entry.description.trim() || t('agenda.unnamedEntry');
   return (
-    <Touchable
-      aria-label={isRunning ? t('timer.stop') : t('agenda.continueEntry', { name })}
+    <StartStopButton
+      label={isRunning ? t('timer.stop') : t('agenda.continueEntry', { name })}
+      isRunning={isRunning}
       onPress={onPress}
-      style={styles.timerControl}
-    >
-      {isRunning ? (
-        <Icon name="stop" size={20} />
-      ) : (
-        <Icon name="play-outline" size={20} color="textSecondary" />
-      )}
-    </Touchable>
+    />
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg },
-  timerControl: {
-    width: MIN_TOUCH_SIZE,
-    alignSelf: 'stretch',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
 });

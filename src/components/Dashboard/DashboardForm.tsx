@@ -15,6 +15,7 @@ import { useSheetForm } from '../../hooks/useSheetForm';
 import { ProjectField } from '../Entry/ProjectField';
 import { Button } from '../UI/Button';
 import { Notice } from '../UI/Notice';
+import { OfflineNotice } from '../UI/OfflineNotice';
 import { Sheet } from '../UI/Sheet';
 import { SwitchRow } from '../UI/SwitchRow';
 import { DashboardRow } from './DashboardRow';
@@ -68,7 +69,7 @@ export function DashboardForm({ dashboard, projectId, onSaved }: DashboardFormPr
 
   const footer = (
     <>
-      {!isOnline && <Notice tone="warning" message={t('dashboards.offline')} />}
+      {!isOnline && <OfflineNotice message={t('dashboards.offline')} />}
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       <Button
         variant="secondary"

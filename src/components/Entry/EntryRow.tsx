@@ -14,6 +14,7 @@ import type { Tone } from '../../theme/palettes';
 import { getProjectShades } from '../../theme/projectColors';
 import { RADII, SPACING } from '../../theme/tokens';
 import { defineStyles, useTheme } from '../../theme/useTheme';
+import { LabelValueLayout } from '../UI/LabelValueLayout';
 import { StatusTag } from '../UI/StatusTag';
 import { Touchable } from '../UI/Touchable';
 import { Typography } from '../UI/Typography';
@@ -27,13 +28,22 @@ interface EntryRowProps extends Omit<PressableProps, 'style' | 'children'> {
   entry: TimeEntry;
   /** The day that the row is listed under: only its segment counts. Otherwise the date is shown. */
   dayRange?: TimeRange;
+  /** Replaces the project's name under the description. */
+  caption?: string;
   leading?: ReactNode;
   /** A control beside the pressable part of the row. */
   trailing?: ReactNode;
 }
 
 /** One entry in a list. A press opens the editor, unless `onPress` is given. */
-export function EntryRow({ entry, dayRange, leading, trailing, ...pressableProps }: EntryRowProps) {
+export function EntryRow({
+  entry,
+  dayRange,
+  caption,
+  leading,
+  trailing,
+  ...pressableProps
+}: EntryRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { scheme } = useTheme();
@@ -46,12 +56,21 @@ export function EntryRow({ entry, dayRange, leading, trailing, ...pressableProps
   });
 
   const category = entry.is_break ? t('common.break') : projectLabel || t('common.noProject');
-  const [title, subtitle] = [entry.description.trim(), category].filter(Boolean);
+  const description = entry.description.trim();
+  const title = description || category;
+  // A break says so even in a list that replaces the category.
+  const showsCategory = description !== '' && (caption === undefined || entry.is_break);
+  const subtitle = [showsCategory && category, caption].filter(Boolean).join(' · ');
   const startsOnListedDay = dayRange !== undefined && entry.start >= dayRange.start;
   const times = startsOnListedDay
     ? formatEntryTimes(entry)
     : `${formatDate(entry.start, 'dayMonthYear')}, ${formatEntryTimes(entry)}`;
   const shades = getProjectShades(entry.is_break ? null : project?.color, scheme);
+  const durationText = (
+    <Typography weight="medium" color={entry.is_break ? 'textTertiary' : 'text'} isTabular>
+      {duration}
+    </Typography>
+  );
 
   return (
     <View style={styles.row}>
@@ -65,27 +84,26 @@ export function EntryRow({ entry, dayRange, leading, trailing, ...pressableProps
       >
         {leading}
         <View style={[styles.stripe, { backgroundColor: shades.solid }]} />
-        <View style={styles.texts}>
-          <Typography weight="medium" numberOfLines={2}>
-            {title}
-          </Typography>
-          {subtitle ? (
-            <Typography variant="caption" numberOfLines={1} style={{ color: shades.text }}>
-              {subtitle}
+        <LabelValueLayout value={durationText}>
+          <View style={styles.texts}>
+            <Typography weight="medium" numberOfLines={2}>
+              {title}
             </Typography>
-          ) : null}
-          <View style={styles.details}>
-            <Typography variant="caption" color="textSecondary" isTabular>
-              {times}
-            </Typography>
-            {tags.map((tag) => (
-              <StatusTag key={tag.label} {...tag} />
-            ))}
+            {subtitle ? (
+              <Typography variant="caption" numberOfLines={1} style={{ color: shades.text }}>
+                {subtitle}
+              </Typography>
+            ) : null}
+            <View style={styles.details}>
+              <Typography variant="caption" color="textSecondary" isTabular>
+                {times}
+              </Typography>
+              {tags.map((tag) => (
+                <StatusTag key={tag.label} {...tag} />
+              ))}
+            </View>
           </View>
-        </View>
-        <Typography weight="medium" color={entry.is_break ? 'textTertiary' : 'text'} isTabular>
-          {duration}
-        </Typography>
+        </LabelValueLayout>
       </Touchable>
       {trailing}
     </View>
@@ -108,7 +126,7 @@ const useStyles = defineStyles((palette) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.md,
     borderBottomWidth: 1,
     borderBottomColor: palette.borderSoft,
   },
@@ -120,7 +138,7 @@ const useStyles = defineStyles((palette) => ({
     paddingVertical: SPACING.md,
   },
   stripe: { alignSelf: 'stretch', width: 4, borderRadius: RADII.pill },
-  texts: { flex: 1, gap: SPACING.xxs },
+  texts: { gap: SPACING.xxs },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

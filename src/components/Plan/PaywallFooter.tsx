@@ -4,6 +4,7 @@ import type { Plan } from '../../domain/plans/entitlements';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Offer } from '../../services/billing';
 import { Notice } from '../UI/Notice';
+import { OfflineNotice } from '../UI/OfflineNotice';
 import { PurchaseActions } from './PurchaseActions';
 import type { OfferList } from './useOffers';
 import { usePurchase } from './usePurchase';
@@ -22,7 +23,7 @@ export function PaywallFooter({ tier, offer, offerList, onReloadOffers }: Paywal
   // Held here so that a purchase's outcome outlives a dropped connection.
   const purchase = usePurchase();
 
-  if (!isOnline) return <Notice icon="cloud-offline-outline" message={t('paywall.offline')} />;
+  if (!isOnline) return <OfflineNotice message={t('paywall.offline')} />;
   if (offerList.status === 'failed') {
     const action = { label: t('common.tryAgain'), onPress: onReloadOffers };
     return <Notice tone="danger" message={t('paywall.offersFailed')} action={action} />;

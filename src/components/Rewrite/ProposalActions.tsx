@@ -41,26 +41,30 @@ export function ProposalActions({
   return (
     <>
       <Button {...actions[primaryName]} isDisabled={isDisabled} />
-      {secondaryNames.length > 0 && (
-        <View style={styles.row}>
-          {secondaryNames.map((name) => (
-            <Button
-              key={name}
-              {...actions[name]}
-              variant="secondary"
-              isCompact
-              isDisabled={isDisabled}
-              style={styles.secondaryAction}
-            />
-          ))}
-        </View>
-      )}
-      <Button label={t('common.cancel')} variant="text" isCompact onPress={onCancel} />
+      <View style={styles.row}>
+        {secondaryNames.map((name) => (
+          <Button
+            key={name}
+            {...actions[name]}
+            variant="secondary"
+            isCompact
+            isDisabled={isDisabled}
+            style={styles.secondaryAction}
+          />
+        ))}
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          isCompact
+          onPress={onCancel}
+          style={styles.secondaryAction}
+        />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  secondaryAction: { flexGrow: 1, minWidth: 112 },
+  secondaryAction: { flexGrow: 1 },
 });

@@ -11,6 +11,7 @@ import {
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../UI/Button';
 import { Notice } from '../UI/Notice';
+import { OfflineNotice } from '../UI/OfflineNotice';
 import { ProgressIndicator } from '../UI/ProgressIndicator';
 import { Typography } from '../UI/Typography';
 
@@ -55,8 +56,7 @@ export function RewriteBatchProgress({
     );
   }
   if (retryableCount === 0) return null;
-  if (!isOnline)
-    return <Notice tone="warning" icon="cloud-offline-outline" message={t('ai.offline')} />;
+  if (!isOnline) return <OfflineNotice message={t('ai.offline')} />;
   return (
     <Notice
       message={t('rewriteAll.remaining', { count: retryableCount })}

@@ -4,6 +4,7 @@ import { ProviderCard } from '../../components/Calendars/ProviderCard';
 import { useCalendarConnectors } from '../../components/Calendars/useCalendarConnectors';
 import { EmptyPlaceholder } from '../../components/UI/EmptyPlaceholder';
 import { Notice } from '../../components/UI/Notice';
+import { OfflineNotice } from '../../components/UI/OfflineNotice';
 import { ScrollBody } from '../../components/UI/ScrollBody';
 import { Typography } from '../../components/UI/Typography';
 import { canSyncCalendars } from '../../domain/calendars/connections';
@@ -46,7 +47,7 @@ export function CalendarsScreen() {
           action={isInPlan ? undefined : planAction}
         />
       )}
-      {!isOnline && <Notice icon="cloud-offline-outline" message={t('calendars.offline')} />}
+      {!isOnline && <OfflineNotice message={t('calendars.offline')} />}
       {!connectors.some(({ canConnect }) => canConnect) && (
         <Notice
           tone="info"

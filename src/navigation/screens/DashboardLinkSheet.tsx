@@ -9,7 +9,7 @@ import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
 import { Button } from '../../components/UI/Button';
 import { Card } from '../../components/UI/Card';
 import { ListRow } from '../../components/UI/ListRow';
-import { Notice } from '../../components/UI/Notice';
+import { OfflineNotice } from '../../components/UI/OfflineNotice';
 import { Sheet } from '../../components/UI/Sheet';
 import { Typography } from '../../components/UI/Typography';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
@@ -48,7 +48,7 @@ export function DashboardLinkSheet({ route, navigation }: RootScreenProps<'Dashb
           {t('dashboardLink.hint')}
         </Typography>
       </Card>
-      {!isOnline && <Notice tone="warning" message={t('dashboards.offline')} />}
+      {!isOnline && <OfflineNotice message={t('dashboards.offline')} />}
       <View>
         <ListRow
           icon="copy-outline"

@@ -6,6 +6,7 @@ import { useDeleteAccount } from '../../components/Account/useDeleteAccount';
 import { Button } from '../../components/UI/Button';
 import { ListRow } from '../../components/UI/ListRow';
 import { Notice } from '../../components/UI/Notice';
+import { OfflineNotice } from '../../components/UI/OfflineNotice';
 import { Sheet } from '../../components/UI/Sheet';
 import { SwitchRow } from '../../components/UI/SwitchRow';
 import { Typography } from '../../components/UI/Typography';
@@ -31,7 +32,7 @@ export function DeleteAccountSheet() {
   const footer = (
     <>
       {failureMessage ? <Notice tone="danger" message={failureMessage} /> : null}
-      {!isOnline && <Notice icon="cloud-offline-outline" message={t('callFailure.offline')} />}
+      {!isOnline && <OfflineNotice message={t('callFailure.offline')} />}
       <Button
         variant="destructive"
         label={t('deleteAccount.submit')}

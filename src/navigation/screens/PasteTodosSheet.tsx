@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { getAiFailureMessage } from '../../components/Rewrite/getAiFailureMessage';
 import { Button } from '../../components/UI/Button';
 import { Notice } from '../../components/UI/Notice';
+import { OfflineNotice } from '../../components/UI/OfflineNotice';
 import { Sheet } from '../../components/UI/Sheet';
 import { TextField } from '../../components/UI/TextField';
 import { DraftTodoReview } from '../../components/Voice/DraftTodoReview';
@@ -74,9 +75,7 @@ export function PasteTodosSheet({ route }: RootScreenProps<'PasteTodos'>) {
         />
       }
     >
-      {!isOnline && (
-        <Notice tone="warning" icon="cloud-offline-outline" message={t('ai.offline')} />
-      )}
+      {!isOnline && <OfflineNotice message={t('ai.offline')} />}
       {result?.status === 'failed' && (
         <Notice tone="danger" message={getAiFailureMessage(result.reason)} />
       )}

@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { AccountSection } from '../../components/Account/AccountSection';
-import { CalendarsSection } from '../../components/Calendars/CalendarsSection';
 import { DataSection } from '../../components/Csv/DataSection';
-import { DashboardsSection } from '../../components/Dashboard/DashboardsSection';
 import { PlanSection } from '../../components/Plan/PlanSection';
 import { MoneySection } from '../../components/Project/MoneySection';
-import { BreakRuleSection } from '../../components/Report/BreakRuleSection';
-import { AiConsentSection } from '../../components/Rewrite/AiConsentSection';
+import { ConnectionsSection } from '../../components/Settings/ConnectionsSection';
+import { PreferencesSection } from '../../components/Settings/PreferencesSection';
 import { SyncSection } from '../../components/Sync/SyncSection';
 import { WorkspaceSection } from '../../components/Team/WorkspaceSection';
-import { TrackingSection } from '../../components/Timer/TrackingSection';
 import { ScreenLayout } from '../../components/UI/ScreenLayout';
 import { ScrollBody } from '../../components/UI/ScrollBody';
 import { TitleBar } from '../../components/UI/TitleBar';
@@ -23,12 +20,9 @@ export function SettingsScreen() {
       <ScrollBody>
         <PlanSection />
         <WorkspaceSection />
-        <TrackingSection />
+        <PreferencesSection />
         <MoneySection />
-        <BreakRuleSection />
-        <CalendarsSection />
-        <DashboardsSection />
-        <AiConsentSection />
+        <ConnectionsSection />
         <SyncSection />
         <DataSection />
         <AccountSection />

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useRequireAiConsent } from '../../hooks/useAiAccess';
 import { useHasFeature } from '../../hooks/useFeature';
 import { usePreference } from '../../hooks/usePreference';
 import { AI_CONSENT_PREFERENCE } from '../../store/aiConsentPreference';
-import { SectionHeading } from '../UI/SectionHeading';
 import { SwitchRow } from '../UI/SwitchRow';
 
-export function AiConsentSection() {
+export function AiConsentRow() {
   const { t } = useTranslation();
   const hasAiFeature = useHasFeature('ai');
   const [hasConsent, setHasConsent] = usePreference(AI_CONSENT_PREFERENCE);
@@ -17,15 +15,12 @@ export function AiConsentSection() {
   // Consent can still be withdrawn after a downgrade.
   if (!hasAiFeature && !hasConsent) return null;
   return (
-    <View>
-      <SectionHeading title={t('aiConsent.sectionTitle')} />
-      <SwitchRow
-        icon="sparkles-outline"
-        title={t('aiConsent.switchTitle')}
-        subtitle={t(hasConsent ? 'aiConsent.switchOn' : 'aiConsent.switchOff')}
-        value={hasConsent}
-        onChange={(isOn) => (isOn ? void requireConsent() : setHasConsent(false))}
-      />
-    </View>
+    <SwitchRow
+      icon="sparkles-outline"
+      title={t('aiConsent.switchTitle')}
+      subtitle={t(hasConsent ? 'aiConsent.switchOn' : 'aiConsent.switchOff')}
+      value={hasConsent}
+      onChange={(isOn) => (isOn ? void requireConsent() : setHasConsent(false))}
+    />
   );
 }

@@ -8,11 +8,12 @@ import { useOptionPicker } from '../../hooks/useChoice';
 import { usePreference } from '../../hooks/usePreference';
 import { formatDate } from '../../locales/dateFormats';
 import { THEME_PREFERENCE, type ThemeSetting } from '../../store/themePreference';
+import { BreakRuleRow } from '../Report/BreakRuleRow';
+import { IdleThresholdRow } from '../Timer/IdleThresholdRow';
+import { useReminderSetting } from '../Timer/useReminderSetting';
 import { ListRow } from '../UI/ListRow';
 import { SectionHeading } from '../UI/SectionHeading';
 import { SwitchRow } from '../UI/SwitchRow';
-import { IdleThresholdRow } from './IdleThresholdRow';
-import { useReminderSetting } from './useReminderSetting';
 
 const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 const THEME_SETTINGS: ThemeSetting[] = ['system', 'light', 'dark'];
@@ -20,12 +21,12 @@ const THEME_SETTINGS: ThemeSetting[] = ['system', 'light', 'dark'];
 const formatWeekday = (weekday: number) =>
   formatDate(dayjs().day(weekday).valueOf(), 'weekdayLong');
 
-export function TrackingSection() {
+export function PreferencesSection() {
   const { t } = useTranslation();
   const { isEnabled, enableReminders, disableReminders } = useReminderSetting();
   return (
     <View>
-      <SectionHeading title={t('trackingSettings.title')} />
+      <SectionHeading title={t('settings.preferences')} />
       <IdleThresholdRow />
       <SwitchRow
         icon="notifications-outline"
@@ -33,6 +34,7 @@ export function TrackingSection() {
         value={isEnabled}
         onChange={(isOn) => (isOn ? enableReminders() : disableReminders())}
       />
+      <BreakRuleRow />
       <WeekStartRow />
       <ThemeRow />
     </View>
