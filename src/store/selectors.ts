@@ -7,6 +7,10 @@ export function selectIsAdmin(state: AppState): boolean {
   return isAdminRole(state.member.role);
 }
 
+export function selectIsOwner(state: AppState): boolean {
+  return state.member.role === 'owner';
+}
+
 /** Returns the user's own running timer. An admin's store also holds other members' timers. */
 export function selectRunningEntry(state: AppState): TimeEntry | undefined {
   return state.tables.timeEntries.listRunning().find((entry) => entry.user_id === state.user.id);

@@ -5,6 +5,7 @@ import { isClientCounted, isProjectCounted } from '../../domain/changes/checkPla
 import { FREE_LIMITS, hasFeature } from '../../domain/plans/entitlements';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { selectIsOwner } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../UI/Button';
 import { Card } from '../UI/Card';
@@ -15,7 +16,7 @@ export function PlanSection() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const plan = useAppStore((state) => state.workspace.plan);
-  const isOwner = useAppStore((state) => state.member.role === 'owner');
+  const isOwner = useAppStore(selectIsOwner);
   const clients = useAppStore((state) => state.tables.clients.list());
   const projects = useAppStore((state) => state.tables.projects.list());
 

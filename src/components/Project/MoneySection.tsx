@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { selectIsAdmin } from '../../store/selectors';
+import { selectIsAdmin, selectIsOwner } from '../../store/selectors';
 import { RateRow } from '../Rate/RateRow';
 import { ListRow } from '../UI/ListRow';
 import { SectionHeading } from '../UI/SectionHeading';
@@ -12,7 +12,7 @@ export function MoneySection() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isAdmin = useAppStore(selectIsAdmin);
-  const isOwner = useAppStore((state) => state.member.role === 'owner');
+  const isOwner = useAppStore(selectIsOwner);
   const userId = useAppStore((state) => state.user.id);
   const currency = useAppStore((state) => state.workspace.currency);
   if (!isAdmin) return null;

@@ -5,6 +5,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useOptionPicker } from '../../hooks/useChoice';
 import { usePreference } from '../../hooks/usePreference';
 import { translator } from '../../locales/translator';
+import { selectIsOwner } from '../../store/selectors';
 import { IDLE_THRESHOLD_PREFERENCE, selectIdleThresholdMinutes } from '../../store/timerActivity';
 import { ListRow } from '../UI/ListRow';
 
@@ -23,7 +24,7 @@ export function IdleThresholdRow() {
   const pickOption = useOptionPicker();
   const applyChanges = useApplyChanges();
   const workspace = useAppStore((state) => state.workspace);
-  const isOwner = useAppStore((state) => state.member.role === 'owner');
+  const isOwner = useAppStore(selectIsOwner);
   const thresholdMinutes = useAppStore(selectIdleThresholdMinutes);
   const [override, setOverride] = usePreference(IDLE_THRESHOLD_PREFERENCE);
 

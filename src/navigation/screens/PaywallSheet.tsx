@@ -15,6 +15,7 @@ import {
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePromptReply } from '../../hooks/usePrompt';
 import { useToast } from '../../hooks/useToast';
+import { selectIsOwner } from '../../store/selectors';
 import type { RootScreenProps } from '../../types/routes';
 
 /** Closes once the plan has `feature`, or after any upgrade when it was opened without one. */
@@ -24,7 +25,7 @@ export function PaywallSheet({ route }: RootScreenProps<'Paywall'>) {
   const sendReply = usePromptReply(route);
   const showToast = useToast();
   const { plan, name: workspaceName } = useAppStore((state) => state.workspace);
-  const isOwner = useAppStore((state) => state.member.role === 'owner');
+  const isOwner = useAppStore(selectIsOwner);
   const [initialPlan] = useState(plan);
 
   const isUpgraded = feature ? hasFeature(plan, feature) : !includesTier(initialPlan, plan);

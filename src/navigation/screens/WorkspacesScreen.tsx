@@ -15,11 +15,12 @@ import { usePreference } from '../../hooks/usePreference';
 import { usePrompt } from '../../hooks/usePrompt';
 import { useSession } from '../../hooks/useSession';
 import { useVerifyEmail } from '../../hooks/useVerifyEmail';
+import { selectIsOwner } from '../../store/selectors';
 import { SEEN_INVITATION_PREFERENCE } from '../../store/workspaceDirectory';
 
 export function WorkspacesScreen() {
   const { t } = useTranslation();
-  const isOwner = useAppStore((state) => state.member.role === 'owner');
+  const isOwner = useAppStore(selectIsOwner);
   const { switcherItems, invitations, lastInvitedAt } = useDirectory();
   const [, setSeenInvitedAt] = usePreference(SEEN_INVITATION_PREFERENCE);
   const requireFeature = useRequireFeature();
