@@ -2,12 +2,16 @@ import { timeEntryFieldsSchema, type TimeEntry } from '../documents/timeEntry';
 import type { Change, DocumentEdit } from './change';
 import { getChangedFields, pickEditableFields } from './editableFields';
 
+export function getTimerCopyId(timerId: string): string {
+  return `${timerId}-r`;
+}
+
 /** Sync never clears an `end`, so a stopped timer is replaced by a running copy with another id. */
 function restartTimer(timer: TimeEntry): Change[] {
   const fields = timeEntryFieldsSchema.parse(pickEditableFields('timeEntries', timer));
   return [
     { type: 'delete', collection: 'timeEntries', id: timer.id },
-    { type: 'create', collection: 'timeEntries', id: `${timer.id}-r`, fields },
+    { type: 'create', collection: 'timeEntries', id: getTimerCopyId(timer.id), fields },
   ];
 }
 

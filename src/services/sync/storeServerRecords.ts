@@ -1,3 +1,4 @@
+import { getTimerCopyId } from '../../domain/changes/invertEdits';
 import type { DocumentRecord } from '../../domain/documents/collections';
 import { MAX_ENTRY_DURATION_MS } from '../../domain/documents/limits';
 import { findExtraTimers } from '../../domain/sync/findExtraTimers';
@@ -21,6 +22,17 @@ export function stopExtraTimers({ replica, syncStore }: SyncContext): void {
     syncStore.setState((state) => ({ cappedEntryIds: [...state.cappedEntryIds, ...cappedIds] }));
 }
 
+/** An offline edit can restore a timer that Undo replaced with a copy, which counts its time twice. */
+function deleteReplacedTimers({ replica }: SyncContext, records: readonly DocumentRecord[]): void {
+  const { tables, member, applyChanges } = replica.getState();
+  for (const { collection, document } of records) {
+    if (collection !== 'timeEntries' || document.deleted_at !== null) continue;
+    const copy = tables.timeEntries.get(getTimerCopyId(document.id));
+    if (copy?.user_id === member.user_id)
+      applyChanges([{ type: 'delete', collection, id: document.id }]);
+  }
+}
+
 /** Merges `serverRecords` into the replica. Resolves to whether the result is in device storage. */
 export function storeServerRecords(
   context: SyncContext,
@@ -31,6 +43,7 @@ export function storeServerRecords(
   if (records.length === 0) return flushStorage();
 
   const saveResult = putDocuments(records);
+  deleteReplacedTimers(context, records);
   stopExtraTimers(context);
   return saveResult;
 }
