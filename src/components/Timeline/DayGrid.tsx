@@ -17,6 +17,7 @@ import { selectOwnEntries } from '../../store/selectors';
 import { CalendarRefreshControl } from '../Calendars/CalendarRefreshControl';
 import { BLOCK_ADJUSTMENTS, SELECT_ACTION } from './blockActions';
 import { DayColumn } from './DayColumn';
+import { DeferredMount } from './DeferredMount';
 import { DragLabel } from './DragLabel';
 import { DragPreview } from './DragPreview';
 import { EmptyDayHint } from './EmptyDayHint';
@@ -135,10 +136,14 @@ export function DayGrid({ page, selectedId, onSelect, onSwipe }: DayGridProps) {
           />
         )}
       >
-        <DragPreview dragValues={dragValues} />
+        <DeferredMount>
+          <DragPreview dragValues={dragValues} />
+        </DeferredMount>
       </TimelineGrid>
       <EmptyDayHint day={day} isDragging={viewport.isDragging} />
-      <DragLabel dragValues={dragValues} />
+      <DeferredMount>
+        <DragLabel dragValues={dragValues} />
+      </DeferredMount>
     </View>
   );
 }
