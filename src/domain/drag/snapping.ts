@@ -18,7 +18,7 @@ export function roundToStep(timestamp: number): number {
   return Math.round(timestamp / SNAP_STEP_MS) * SNAP_STEP_MS;
 }
 
-export function floorToStep(timestamp: number): number {
+function floorToStep(timestamp: number): number {
   return Math.floor(timestamp / SNAP_STEP_MS) * SNAP_STEP_MS;
 }
 
