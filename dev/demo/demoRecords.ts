@@ -122,10 +122,10 @@ function buildCatalogRecords(workspace: DemoWorkspace): DocumentRecord[] {
 function buildWorkday(workspace: DemoWorkspace, dayStart: number, random: Random): NewEntryInput[] {
   const projects = workspace.clients.flatMap((client) => client.projects);
   const entries: NewEntryInput[] = [];
-  let start = dayStart + (510 + random.nextInteger(3) * 15) * MS_PER_MINUTE;
+  let start = dayStart + (510 + random.drawInteger(3) * 15) * MS_PER_MINUTE;
   for (let index = 0; index < ENTRIES_PER_DAY; index += 1) {
     const quarterHourCount =
-      index === LUNCH_INDEX ? 1 + random.nextInteger(4) : 3 + random.nextInteger(6);
+      index === LUNCH_INDEX ? 1 + random.drawInteger(4) : 3 + random.drawInteger(6);
     const end = start + quarterHourCount * 15 * MS_PER_MINUTE;
     const project = random.pickItem(projects);
     entries.push(

@@ -1,6 +1,6 @@
 export interface Random {
   /** Returns an integer from 0 up to, but not including, `limit`. */
-  nextInteger(limit: number): number;
+  drawInteger(limit: number): number;
   pickItem<T>(items: readonly T[]): T;
 }
 
@@ -11,16 +11,16 @@ const MULTIPLIER = 48_271;
 export function createRandom(seed: number): Random {
   let state = (Math.abs(seed) % (MODULUS - 1)) + 1;
 
-  function nextInteger(limit: number): number {
+  function drawInteger(limit: number): number {
     state = (state * MULTIPLIER) % MODULUS;
     return state % limit;
   }
 
   function pickItem<T>(items: readonly T[]): T {
-    const item = items[nextInteger(items.length)];
+    const item = items[drawInteger(items.length)];
     if (item === undefined) throw new RangeError('items must not be empty');
     return item;
   }
 
-  return { nextInteger, pickItem };
+  return { drawInteger, pickItem };
 }

@@ -1,6 +1,6 @@
 import { requireExecutable, runCommand } from './commands';
 
-test('requireExecutable names a missing executable and the remedy', () => {
+test('requireExecutable names a missing executable and how to install it', () => {
   expect(() => requireExecutable('missing-tool', 'Install it.')).toThrow(
     'missing-tool is not on PATH. Install it.',
   );

@@ -7,13 +7,13 @@ import { SetupError, interruptSignal } from './runScript';
 
 export type Environment = Record<string, string | undefined>;
 
-/** Returns the path of the executable `name`, or throws an error that ends with `remedy`. */
-export function requireExecutable(name: string, remedy: string): string {
+/** Returns the path of the executable `name`, or throws an error that ends with `installInstruction`. */
+export function requireExecutable(name: string, installInstruction: string): string {
   const executablePath = (process.env.PATH ?? '')
     .split(path.delimiter)
     .map((directory: string) => path.join(directory, name))
     .find(existsSync);
-  if (!executablePath) throw new SetupError(`${name} is not on PATH. ${remedy}`);
+  if (!executablePath) throw new SetupError(`${name} is not on PATH. ${installInstruction}`);
   return executablePath;
 }
 

@@ -86,8 +86,9 @@ function findCrossingInMonth(
     monthMs: monthMs - getAddedMs(month),
   });
   if (!budget || !earlierBudget) return undefined;
-  const hasRisen = BUDGET_LEVELS.indexOf(budget.level) > BUDGET_LEVELS.indexOf(earlierBudget.level);
-  return hasRisen ? { project, budget } : undefined;
+  const hasLevelIncreased =
+    BUDGET_LEVELS.indexOf(budget.level) > BUDGET_LEVELS.indexOf(earlierBudget.level);
+  return hasLevelIncreased ? { project, budget } : undefined;
 }
 
 /** A monthly budget is checked where the latest edited entry lies, so an import checks one month. */

@@ -32,14 +32,14 @@ function listUnmatchedFacts(facts: readonly Fact[], otherFacts: readonly Fact[])
   const getOwnCount = countByCanonicalKey(facts);
   const getOtherCount = countByCanonicalKey(otherFacts);
   // A fact that both texts share matches nothing else: "2 pages" cannot also account for "2h".
-  const surplusKeys = collectKeys(
+  const unmatchedKeys = collectKeys(
     otherFacts.filter((fact) => getOtherCount(fact) > getOwnCount(fact)),
   );
   return facts.filter(
     (fact) =>
       !fact.isOptional &&
       getOtherCount(fact) === 0 &&
-      !fact.keys.some((key) => surplusKeys.has(key)),
+      !fact.keys.some((key) => unmatchedKeys.has(key)),
   );
 }
 

@@ -12,18 +12,18 @@ const userSchema = z.object({ id: z.string(), email: z.string() });
  * A failed read or write is a cache miss: Firebase Authentication still reports the user.
  */
 export function createSessionCache(storage: KeyValueStorage) {
-  const read = (key: string) => readVersionedValue(storage, key).catch(() => null);
-  const write = (key: string, data: unknown) =>
+  const readValue = (key: string) => readVersionedValue(storage, key).catch(() => null);
+  const writeValue = (key: string, data: unknown) =>
     writeVersionedValue(storage, key, data).catch(() => undefined);
   const getWorkspaceIdKey = (userId: string) => `${getUserKeyPrefix(userId)}activeWorkspace`;
 
   return {
     readUser: async (): Promise<SessionUser | undefined> =>
-      userSchema.safeParse(await read(USER_KEY)).data,
-    writeUser: (user: SessionUser | null) => write(USER_KEY, user),
+      userSchema.safeParse(await readValue(USER_KEY)).data,
+    writeUser: (user: SessionUser | null) => writeValue(USER_KEY, user),
     readWorkspaceId: async (userId: string) =>
-      z.string().safeParse(await read(getWorkspaceIdKey(userId))).data,
+      z.string().safeParse(await readValue(getWorkspaceIdKey(userId))).data,
     writeWorkspaceId: (userId: string, workspaceId: string) =>
-      write(getWorkspaceIdKey(userId), workspaceId),
+      writeValue(getWorkspaceIdKey(userId), workspaceId),
   };
 }
