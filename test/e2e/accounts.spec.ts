@@ -4,7 +4,7 @@ import { TEST_USER, buildProject } from '../support/documents';
 import { TEST_PASSWORD } from '../support/emulatorAccounts';
 import { createMailInbox } from '../support/mailInbox';
 import { expect, test } from './fixtures';
-import { openTab, seedAccount, signIn } from './steps';
+import { openTab, seedAccount, signIn, tapButton } from './steps';
 
 const SECOND_USER = { id: 'user2', email: 'user2@example.com' };
 const DESCRIPTION = 'Kick-off call';
@@ -13,10 +13,6 @@ const REQUEST_FAILURE_PATTERN = /Failed to load resource|@firebase\/firestore/;
 const inbox = createMailInbox();
 test.beforeAll(inbox.start);
 test.afterAll(inbox.stop);
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);

@@ -1,6 +1,6 @@
 import { buildEntry, buildProject } from '../support/documents';
 import { expect, test } from './fixtures';
-import { openTab, seedAccount, signIn } from './steps';
+import { openTab, seedAccount, signIn, tapButton } from './steps';
 
 test.use({ expectedConsolePattern: /status of 404.*getDashboard/ });
 
@@ -25,7 +25,7 @@ test('acceptance 11: the link of a revoked dashboard shows "Dashboard unavailabl
   await expect(clientPage.getByRole('cell', { name: 'Wireframes' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Revoke link' }).tap();
-  await page.getByRole('button', { name: 'Revoke', exact: true }).tap();
+  await tapButton(page, 'Revoke');
   await expect(page.getByText('Link revoked')).toBeVisible();
 
   await clientPage.reload();

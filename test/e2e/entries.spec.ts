@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
-import { openTab, parseTimeToday, seedAccount, signIn } from './steps';
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
+import { openTab, parseTimeToday, seedAccount, signIn, tapButton } from './steps';
 
 /** Starts a timer for "Workshop", and moves its start back to 13:00. */
 async function startWorkshopTimer(page: Page) {

@@ -1,6 +1,6 @@
 import { buildEntry } from '../support/documents';
 import { expect, test } from './fixtures';
-import { openTab, parseTimeToday, seedAccount, signIn } from './steps';
+import { openTab, parseTimeToday, seedAccount, signIn, tapButton } from './steps';
 
 const NOTE = 'fix nav bug + call';
 const PROPOSAL = 'Fixed navigation bug and attended a call.';
@@ -18,12 +18,12 @@ test('acceptance 6: accepting a rewrite replaces the description, and Undo resto
   await openTab(page, 'Agenda');
   await page.getByRole('button', { name: `${NOTE}, ` }).tap();
 
-  await page.getByRole('button', { name: 'Rewrite', exact: true }).tap();
-  await page.getByRole('button', { name: 'Allow', exact: true }).tap();
-  await page.getByRole('button', { name: 'Accept', exact: true }).tap();
-  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await tapButton(page, 'Rewrite');
+  await tapButton(page, 'Allow');
+  await tapButton(page, 'Accept');
+  await tapButton(page, 'Save');
   await expect(page.getByRole('button', { name: `${PROPOSAL}, ` })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Undo', exact: true }).tap();
+  await tapButton(page, 'Undo');
   await expect(page.getByRole('button', { name: `${NOTE}, ` })).toBeVisible();
 });

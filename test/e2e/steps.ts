@@ -42,10 +42,14 @@ export async function signIn(page: Page, user: SessionUser = TEST_USER) {
   await page.goto('/');
   await page.getByLabel('E-mail', { exact: true }).fill(user.email);
   await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).tap();
+  await tapButton(page, 'Sign in');
   await expect(page.getByRole('tab', { name: 'Timeline' })).toBeVisible({
     timeout: SIGN_IN_TIMEOUT_MS,
   });
+}
+
+export function tapButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).tap();
 }
 
 export async function openTab(page: Page, name: string) {

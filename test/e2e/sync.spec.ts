@@ -1,6 +1,6 @@
 import { buildEntry } from '../support/documents';
 import { expect, test } from './fixtures';
-import { openTab, parseTimeToday, seedAccount, signIn } from './steps';
+import { openTab, parseTimeToday, seedAccount, signIn, tapButton } from './steps';
 
 // Chromium and the Firestore SDK log each request that fails while the page is offline.
 test.use({ expectedConsolePattern: /ERR_INTERNET_DISCONNECTED|@firebase\/firestore/ });
@@ -25,7 +25,7 @@ test('acceptance 8: an entry edited in airplane mode appears on a second device 
 
   await context.setOffline(true);
   await page.getByLabel('Description', { exact: true }).fill('Edited in flight');
-  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await tapButton(page, 'Save');
   await openTab(page, 'Settings');
   await expect(page.getByText("You're offline")).toBeVisible();
   await expect(page.getByText('1 change')).toBeVisible();

@@ -1,7 +1,7 @@
 import { TEST_USER, buildEntry, buildMember, buildProject, buildRate } from '../support/documents';
 import { createMailInbox } from '../support/mailInbox';
 import { expect, test } from './fixtures';
-import { openTab, parseTimeToday, seedAccount, signIn } from './steps';
+import { openTab, parseTimeToday, seedAccount, signIn, tapButton } from './steps';
 
 const SAM = { id: 'sam', email: 'sam@example.com' };
 const STUDIO = { plan: 'team', workspace: { name: 'Studio' } } as const;
@@ -62,13 +62,13 @@ test('an invitee joins from the notice, and is told when they are removed', asyn
 
   const samPage = await openSecondDevice();
   await signIn(samPage, SAM);
-  await samPage.getByRole('button', { name: 'View', exact: true }).tap();
+  await tapButton(samPage, 'View');
   await samPage.getByRole('button', { name: 'Accept' }).tap();
   await expect(samPage.getByText("You're now in Studio")).toBeVisible(FIRST_CALL);
 
   await page.getByRole('button', { name: 'sam@example.com, Member · No projects yet' }).tap();
   await page.getByRole('button', { name: 'Remove from team' }).tap();
-  await page.getByRole('button', { name: 'Remove', exact: true }).tap();
+  await tapButton(page, 'Remove');
   await expect(samPage.getByText('An admin removed you from Studio')).toBeVisible(FIRST_CALL);
 
   await samPage.getByRole('button', { name: 'Go to my workspace' }).tap();

@@ -1,7 +1,7 @@
 import { getCollection } from '../../functions/src/platform/documents';
 import type { CollectionName } from '../../src/domain/documents/collections';
 import { expect, test } from './fixtures';
-import { openTab, seedAccount, signIn } from './steps';
+import { openTab, seedAccount, signIn, tapButton } from './steps';
 
 async function listStoredDocuments(collection: CollectionName) {
   const snapshot = await getCollection(collection).get();
@@ -15,7 +15,7 @@ test('acceptance 5: a command proposes 2 actions, which create Acme and a 2 h en
   await seedAccount({ plan: 'solo_pro' });
   await signIn(page);
   await page.getByRole('button', { name: 'Voice command' }).tap();
-  await page.getByRole('button', { name: 'Allow', exact: true }).tap();
+  await tapButton(page, 'Allow');
 
   await page
     .getByRole('textbox', { name: 'Command' })

@@ -6,10 +6,14 @@ import { doc, getDoc } from 'firebase/firestore';
 
 import { formatFakeReceipt } from '../../dev/fakeReceipts';
 import { grantPlan } from '../../functions/src/billing/subscriptions';
-import { getCollection } from '../../functions/src/platform/documents';
 import { REFRESH_PLAN, VERIFY_PURCHASE } from '../../src/domain/callables/billing';
 import { buildEntry, buildWorkspace } from '../support/documents';
-import { createAccount, createTeammate, seedDocuments } from '../support/emulatorClient';
+import {
+  createAccount,
+  createTeammate,
+  readDocument,
+  seedDocuments,
+} from '../support/emulatorClient';
 
 function createReceipts(tier) {
   const id = randomUUID();
@@ -25,12 +29,8 @@ async function buyTier(account, tier) {
   return receipts;
 }
 
-async function readWorkspace({ id }) {
-  return (await getCollection('workspaces').doc(id).get()).data();
-}
-
 async function readPlan(workspace) {
-  return (await readWorkspace(workspace)).plan;
+  return (await readDocument('workspaces', workspace)).plan;
 }
 
 describe('verifyPurchase', () => {
@@ -59,7 +59,10 @@ describe('verifyPurchase', () => {
 
     await buyTier(account, 'team');
 
-    expect(await readWorkspace(account.workspace)).toMatchObject({ plan: 'team', updated_at: 5 });
+    expect(await readDocument('workspaces', account.workspace)).toMatchObject({
+      plan: 'team',
+      updated_at: 5,
+    });
   });
 
   test('refuses a receipt that another account used', async () => {

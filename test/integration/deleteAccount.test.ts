@@ -5,7 +5,6 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { formatFakeReceipt } from '../../dev/fakeReceipts';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
 import { findUser } from '../../functions/src/platform/callers';
-import { getCollection } from '../../functions/src/platform/documents';
 import { DELETE_ACCOUNT } from '../../src/domain/callables/accounts';
 import { VERIFY_PURCHASE } from '../../src/domain/callables/billing';
 import { ENSURE_WORKSPACE } from '../../src/domain/callables/ensureWorkspace';
@@ -15,6 +14,7 @@ import {
   createAccount,
   createEmulatorClient,
   createTeammate,
+  readDocument,
   seedDocuments,
 } from '../support/emulatorClient';
 
@@ -47,10 +47,6 @@ async function listPathsOfUser(userId) {
     ['__name__', 'owner_id', 'user_id'].map((field) => collection.where(field, '==', userId).get()),
   );
   return (await Promise.all(queries)).flatMap(({ docs }) => docs.map(({ ref }) => ref.path));
-}
-
-async function readDocument(collection, { id }) {
-  return (await getCollection(collection).doc(id).get()).data();
 }
 
 describe('deleteAccount for a sole owner', () => {

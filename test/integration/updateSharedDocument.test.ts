@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { getCollection } from '../../functions/src/platform/documents';
 import { UPDATE_CONTRACTS } from '../../src/domain/callables/updateSharedDocument';
 import { pickEditableFields } from '../../src/domain/changes/editableFields';
 import { buildClient, buildProject, buildRate, buildTodo } from '../support/documents';
@@ -8,6 +7,7 @@ import {
   createAccount,
   createEmulatorClient,
   createTeammate,
+  readDocument,
   seedDocuments,
 } from '../support/emulatorClient';
 
@@ -50,10 +50,6 @@ function callUpdate(caller, collection, document, overrides = {}) {
       ...(overrides.fields ?? CASES[collection].fields),
     },
   });
-}
-
-async function readDocument(collection, { id }) {
-  return (await getCollection(collection).doc(id).get()).data();
 }
 
 function setPlan(plan) {

@@ -10,6 +10,7 @@ import { getFunctions } from 'firebase/functions';
 import { EMULATOR_OPTIONS, connectEmulators } from '../../dev/emulators';
 import { getCollection } from '../../functions/src/platform/documents';
 import { ENSURE_WORKSPACE } from '../../src/domain/callables/ensureWorkspace';
+import type { CollectionName } from '../../src/domain/documents/collections';
 import type { Member } from '../../src/domain/documents/member';
 import type { Workspace } from '../../src/domain/documents/workspace';
 import type { Plan } from '../../src/domain/plans/entitlements';
@@ -59,6 +60,11 @@ export async function seedDocuments(documents: DocumentLists) {
       getCollection(collection).doc(document.id).set(document),
     ),
   );
+}
+
+/** Reads the server's version of a document, past the security rules. */
+export async function readDocument(collection: CollectionName, { id }: { id: string }) {
+  return (await getCollection(collection).doc(id).get()).data();
 }
 
 /** Signs up a new user whose personal workspace is on `plan`. */

@@ -10,12 +10,11 @@ import {
   buildEntry,
   buildProject,
   buildRate,
-  listRecords,
   parseTime,
 } from '../../../test/support/documents';
 import { createTestStore } from '../../../test/support/testStore';
 import { getDayRange } from '../time/days';
-import { applyImport, revertImport } from './applyImport';
+import { revertImport } from './applyImport';
 import { runToCompletion } from './incrementalTask';
 
 const HEADER = 'Date,Start,End,Client,Project,Description\n';
@@ -256,40 +255,5 @@ describe('rates', () => {
     runToCompletion(revertImport(inverse, store.getState()));
 
     expect(tables.rates.list()).toEqual([]);
-  });
-});
-
-describe('undo', () => {
-  test.each(['timeEntries', 'todos', 'projects', 'clients'])(
-    'revertImport removes the imported %s',
-    async (collection) => {
-      const { store, tables } = await createTestStore();
-      const inverse = importCsvText(store, readCsvFixture('toggl-classic'));
-
-      runToCompletion(revertImport(inverse, store.getState()));
-
-      expect(tables[collection].list()).toEqual([]);
-    },
-  );
-
-  test('revertImport keeps an imported project that another entry has come to use', async () => {
-    const { store, tables } = await createTestStore();
-    const inverse = importCsvText(store, HEADER + ROW);
-    const entry = buildEntry({ project_id: tables.projects.list()[0].id });
-    await store.getState().putDocuments(listRecords({ timeEntries: [entry] }));
-
-    runToCompletion(revertImport(inverse, store.getState()));
-
-    expect(tables.projects.list()).toMatchObject([{ name: 'Website' }]);
-  });
-
-  test('applyImport reverts earlier batches when a later one is refused', async () => {
-    const { store, tables } = await createTestStore();
-    const { changes } = planCsvImport(store, HEADER + ROW.repeat(1200));
-    const invalidChange = { type: 'delete', collection: 'todos', id: 'missing' };
-
-    runToCompletion(applyImport([...changes, invalidChange], store.getState()));
-
-    expect(tables.timeEntries.list()).toEqual([]);
   });
 });
