@@ -102,14 +102,22 @@ describe('a selected timeline block', () => {
     expect(screen.getByRole('button', { name: reason, disabled: true })).toBeOnTheScreen();
   });
 
-  test('Accept saves the proposal, and Undo restores the note', async () => {
+  test('Accept saves the proposal', async () => {
     const { listDescriptions } = await renderWithNotes([NOTE]);
     await longPressAt(getGridPoint('10:15'));
 
     await acceptRewrite();
+
     expect(listDescriptions()).toEqual([PROPOSAL]);
+  });
+
+  test('Undo after Accept restores the note', async () => {
+    const { listDescriptions } = await renderWithNotes([NOTE]);
+    await longPressAt(getGridPoint('10:15'));
+    await acceptRewrite();
 
     await pressButton('Undo');
+
     expect(listDescriptions()).toEqual([NOTE]);
   });
 
