@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AnalyticsSummary } from '../../components/Analytics/AnalyticsSummary';
-import { HistoryGate } from '../../components/Project/HistoryGate';
+import { HistoryGate } from '../../components/App/HistoryGate';
 import { FilterBar } from '../../components/Report/FilterBar';
 import { FilterButton } from '../../components/Report/FilterButton';
 import { selectHasMemberFilter } from '../../components/Report/filterOptions';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { UnavailableSheet } from '../../components/App/UnavailableSheet';
 import { BilledThroughForm } from '../../components/Client/BilledThroughForm';
 import { useVisibleClient } from '../../components/Client/useVisibleClient';
-import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
 import type { RootScreenProps } from '../../types/routes';
 
 export function BilledThroughSheet({ route }: RootScreenProps<'BilledThrough'>) {

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnavailableSheet } from '../../components/App/UnavailableSheet';
 import { CalendarSelectionForm } from '../../components/Calendars/CalendarSelectionForm';
 import { FailureNotice } from '../../components/Calendars/FailureNotice';
 import { useCalendarConnectors } from '../../components/Calendars/useCalendarConnectors';
-import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
 import { LoadingPlaceholder } from '../../components/UI/LoadingPlaceholder';
 import { Sheet } from '../../components/UI/Sheet';
 import type { CalendarResult } from '../../domain/calendars/calendarResult';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { HistoryGate } from '../../components/App/HistoryGate';
 import { ClientOverview } from '../../components/Client/ClientOverview';
 import { useVisibleClient } from '../../components/Client/useVisibleClient';
-import { HistoryGate } from '../../components/Project/HistoryGate';
 import { EmptyPlaceholder } from '../../components/UI/EmptyPlaceholder';
 import type { RootScreenProps } from '../../types/routes';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { UnavailableSheet } from '../../components/App/UnavailableSheet';
 import { ClientForm } from '../../components/Client/ClientForm';
-import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePromptReply } from '../../hooks/usePrompt';
 import { selectIsAdmin } from '../../store/selectors';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { UnavailableSheet } from '../../components/App/UnavailableSheet';
 import { DashboardForm } from '../../components/Dashboard/DashboardForm';
 import { useDashboards } from '../../components/Dashboard/useDashboards';
-import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
 import { useToast } from '../../hooks/useToast';
 import type { RootScreenProps } from '../../types/routes';

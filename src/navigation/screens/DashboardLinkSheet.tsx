@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { UnavailableSheet } from '../../components/App/UnavailableSheet';
 import { DashboardRow } from '../../components/Dashboard/DashboardRow';
 import { RevokeRow } from '../../components/Dashboard/RevokeRow';
 import { useDashboards } from '../../components/Dashboard/useDashboards';
 import { useLinkActions } from '../../components/Dashboard/useLinkActions';
-import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
 import { Button } from '../../components/UI/Button';
 import { Card } from '../../components/UI/Card';
 import { ListRow } from '../../components/UI/ListRow';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { HistoryGate } from '../../components/App/HistoryGate';
+import { UnavailableSheet } from '../../components/App/UnavailableSheet';
 import { WidgetPreviews } from '../../components/Dashboard/WidgetPreviews';
-import { HistoryGate } from '../../components/Project/HistoryGate';
-import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
 import { useProjectEntries } from '../../components/Project/useProjectEntries';
 import { useVisibleProject } from '../../components/Project/useVisibleProject';
 import { Sheet } from '../../components/UI/Sheet';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HistoryGate } from '../../components/App/HistoryGate';
 import { DashboardRow } from '../../components/Dashboard/DashboardRow';
 import { useDashboards } from '../../components/Dashboard/useDashboards';
 import { useOpenNewDashboard } from '../../components/Dashboard/useOpenNewDashboard';
-import { HistoryGate } from '../../components/Project/HistoryGate';
 import { Button } from '../../components/UI/Button';
 import { EmptyPlaceholder } from '../../components/UI/EmptyPlaceholder';
 import { Notice } from '../../components/UI/Notice';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { UnavailableSheet } from '../../components/App/UnavailableSheet';
 import { EventActions } from '../../components/Calendars/EventActions';
-import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../types/routes';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { HistoryGate } from '../../components/Project/HistoryGate';
+import { HistoryGate } from '../../components/App/HistoryGate';
 import { ProjectActionsSection } from '../../components/Project/ProjectActionsSection';
 import { ProjectBillingSection } from '../../components/Project/ProjectBillingSection';
 import { ProjectHeading } from '../../components/Project/ProjectHeading';

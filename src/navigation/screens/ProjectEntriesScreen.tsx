@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HistoryGate } from '../../components/Project/HistoryGate';
+import { HistoryGate } from '../../components/App/HistoryGate';
 import { ProjectEntryRow } from '../../components/Project/ProjectEntryRow';
 import { useProjectEntries } from '../../components/Project/useProjectEntries';
 import { useVisibleProject } from '../../components/Project/useVisibleProject';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
+import { UnavailableSheet } from '../../components/App/UnavailableSheet';
 import { AssignmentRow } from '../../components/Team/AssignmentRow';
 import { Monogram } from '../../components/Team/Monogram';
 import { Button } from '../../components/UI/Button';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { HistoryGate } from '../../components/App/HistoryGate';
 import { ClientList } from '../../components/Client/ClientList';
 import { useOpenClientEditor } from '../../components/Client/useOpenClientEditor';
-import { HistoryGate } from '../../components/Project/HistoryGate';
 import { ProjectList } from '../../components/Project/ProjectList';
 import { useOpenProjectEditor } from '../../components/Project/useOpenProjectEditor';
 import { RunningTimerBar } from '../../components/Timer/RunningTimerBar';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
+import { UnavailableSheet } from '../../components/App/UnavailableSheet';
 import { RateCorrectionForm } from '../../components/Rate/RateCorrectionForm';
 import { useRateSubject } from '../../components/Rate/useRateSubject';
 import type { RootScreenProps } from '../../types/routes';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
+import { UnavailableSheet } from '../../components/App/UnavailableSheet';
 import { RatePeriodList } from '../../components/Rate/RatePeriodList';
 import { useRateSubject } from '../../components/Rate/useRateSubject';
 import { Button } from '../../components/UI/Button';

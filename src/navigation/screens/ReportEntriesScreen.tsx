@@ -1,7 +1,7 @@
 import { useLayoutEffect } from 'react';
 
+import { HistoryGate } from '../../components/App/HistoryGate';
 import { ExportButton } from '../../components/Csv/ExportButton';
-import { HistoryGate } from '../../components/Project/HistoryGate';
 import { getFilterLabel } from '../../components/Report/filterOptions';
 import { ReportEntryList } from '../../components/Report/ReportEntryList';
 import { useReportFilter } from '../../components/Report/useReportFilter';

@@ -1,8 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { HistoryGate } from '../../components/App/HistoryGate';
 import { ExportButton } from '../../components/Csv/ExportButton';
-import { HistoryGate } from '../../components/Project/HistoryGate';
 import { FilterBar } from '../../components/Report/FilterBar';
 import { FilterButton } from '../../components/Report/FilterButton';
 import { selectHasMemberFilter } from '../../components/Report/filterOptions';

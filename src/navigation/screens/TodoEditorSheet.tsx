@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { UnavailableSheet } from '../../components/Project/UnavailableSheet';
+import { UnavailableSheet } from '../../components/App/UnavailableSheet';
 import { TodoForm } from '../../components/Todo/TodoForm';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../types/routes';
