@@ -1,9 +1,9 @@
+import type { useRequestForm } from '../../hooks/useRequestForm';
 import { EmailField } from './EmailField';
 import { SubmitButton } from './SubmitButton';
-import type { useAccountForm } from './useAccountForm';
 
 interface EmailFormProps {
-  form: ReturnType<typeof useAccountForm<{ email: string }>>;
+  form: ReturnType<typeof useRequestForm<{ email: string }>>;
   submitLabel: string;
 }
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { SIGN_IN_CODE_LIMITS, codeFormSchema } from '../../domain/accounts/credentials';
 import { VERIFY_MAGIC_CODE } from '../../domain/callables/accounts';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useServices } from '../../hooks/useServices';
 import { getAuthFailureMessage } from './authFailureMessage';
-import { useAccountForm } from './useAccountForm';
 
 interface Verification {
   code: string;
@@ -28,7 +28,7 @@ export function useCodeSignIn(email: string, onSignedIn?: () => void) {
     return getAuthFailureMessage(result);
   }
 
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: codeFormSchema,
     initialValues: { code: '' },
     async sendRequest({ code }) {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SIGN_IN_CODE_LIMITS, emailFormSchema } from '../../domain/accounts/credentials';
 import { ISSUE_MAGIC_CODE } from '../../domain/callables/accounts';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useServices } from '../../hooks/useServices';
-import { useAccountForm } from './useAccountForm';
 
 /** Returns a form that e-mails a one-time code. `recipient` is set once its last request succeeded. */
 export function useSendCode(initialEmail: string) {
@@ -12,7 +12,7 @@ export function useSendCode(initialEmail: string) {
   const { callFunction } = useServices();
   const [recipient, setRecipient] = useState<string | null>(null);
 
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: emailFormSchema,
     initialValues: { email: initialEmail },
     async sendRequest({ email }) {

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { EmailField } from '../../components/Account/EmailField';
 import { SubmitButton } from '../../components/Account/SubmitButton';
-import { useAccountForm } from '../../components/Account/useAccountForm';
 import { useInviteMember } from '../../components/Team/useInviteMember';
 import { OptionRow } from '../../components/UI/OptionRow';
 import { Sheet } from '../../components/UI/Sheet';
@@ -15,12 +14,13 @@ import {
 } from '../../domain/teams/invitations';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRequestForm } from '../../hooks/useRequestForm';
 
 export function InviteMemberSheet() {
   const { t } = useTranslation();
   const inviteMember = useInviteMember();
   const closeRoute = useCloseRoute();
-  const form = useAccountForm<InvitationFields>({
+  const form = useRequestForm<InvitationFields>({
     schema: invitationFormSchema,
     initialValues: { email: '', role: 'member' },
     sendRequest: sendInvitation,

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '../../components/Account/SubmitButton';
-import { useAccountForm } from '../../components/Account/useAccountForm';
 import { useServerRequest } from '../../components/Team/useServerRequest';
 import { Sheet } from '../../components/UI/Sheet';
 import { TextField } from '../../components/UI/TextField';
@@ -11,6 +10,7 @@ import { workspaceNameFormSchema } from '../../domain/teams/workspaceName';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePromptReply } from '../../hooks/usePrompt';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useServices } from '../../hooks/useServices';
 import { getRegionalDefaults } from '../../services/deviceLocale';
 import type { RootScreenProps } from '../../types/routes';
@@ -23,7 +23,7 @@ export function NewWorkspaceSheet({ route }: RootScreenProps<'NewWorkspace'>) {
   const sendReply = usePromptReply(route);
   // One id for every attempt, so that a retry after a lost reply creates no second workspace.
   const [requestId] = useState(createId);
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: workspaceNameFormSchema,
     initialValues: { name: '' },
     sendRequest: createWorkspace,

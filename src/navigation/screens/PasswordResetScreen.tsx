@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailForm } from '../../components/Account/EmailForm';
 import { SignedOutLayout } from '../../components/Account/SignedOutLayout';
-import { useAccountForm } from '../../components/Account/useAccountForm';
 import { Button } from '../../components/UI/Button';
 import { emailFormSchema } from '../../domain/accounts/credentials';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useServices } from '../../hooks/useServices';
 import type { SignedOutScreenProps } from '../../types/accountRoutes';
 
@@ -13,7 +13,7 @@ export function PasswordResetScreen({ route, navigation }: SignedOutScreenProps<
   const { t } = useTranslation();
   const { auth } = useServices();
   const [recipient, setRecipient] = useState<string | null>(null);
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: emailFormSchema,
     initialValues: { email: route.params.email },
     async sendRequest({ email }) {

@@ -4,13 +4,13 @@ import { getAuthFailureMessage } from '../../components/Account/authFailureMessa
 import { CodeForm } from '../../components/Account/CodeForm';
 import { PasswordField } from '../../components/Account/PasswordField';
 import { SubmitButton } from '../../components/Account/SubmitButton';
-import { useAccountForm } from '../../components/Account/useAccountForm';
 import { useSendCode } from '../../components/Account/useSendCode';
 import { Sheet } from '../../components/UI/Sheet';
 import { Typography } from '../../components/UI/Typography';
 import { passwordFormSchema } from '../../domain/accounts/credentials';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePromptReply } from '../../hooks/usePrompt';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../types/routes';
 
@@ -21,7 +21,7 @@ export function ReauthenticateSheet({ route }: RootScreenProps<'Reauthenticate'>
   const sendReply = usePromptReply(route);
   const email = useAppStore((state) => state.user.email);
   const codeRequestForm = useSendCode(email);
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: passwordFormSchema,
     initialValues: { password: '' },
     async sendRequest({ password }) {

@@ -5,13 +5,13 @@ import { getAuthFailureMessage } from '../../components/Account/authFailureMessa
 import { CredentialFields } from '../../components/Account/CredentialFields';
 import { SignedOutLayout } from '../../components/Account/SignedOutLayout';
 import { SubmitButton } from '../../components/Account/SubmitButton';
-import { useAccountForm } from '../../components/Account/useAccountForm';
 import { BrandMark } from '../../components/UI/BrandMark';
 import { Button } from '../../components/UI/Button';
 import { Notice } from '../../components/UI/Notice';
 import { ScreenLayout } from '../../components/UI/ScreenLayout';
 import { Typography } from '../../components/UI/Typography';
 import { signInFormSchema } from '../../domain/accounts/credentials';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { SPACING } from '../../theme/tokens';
@@ -21,7 +21,7 @@ export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const { auth } = useServices();
   const { session } = useSession();
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: signInFormSchema,
     initialValues: { email: '', password: '' },
     sendRequest: ({ email, password }) => auth.signIn(email, password).then(getAuthFailureMessage),

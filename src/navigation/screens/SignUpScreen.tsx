@@ -4,15 +4,15 @@ import { getAuthFailureMessage } from '../../components/Account/authFailureMessa
 import { CredentialFields } from '../../components/Account/CredentialFields';
 import { SignedOutLayout } from '../../components/Account/SignedOutLayout';
 import { SubmitButton } from '../../components/Account/SubmitButton';
-import { useAccountForm } from '../../components/Account/useAccountForm';
 import { MIN_PASSWORD_LENGTH, signUpFormSchema } from '../../domain/accounts/credentials';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useServices } from '../../hooks/useServices';
 import type { SignedOutScreenProps } from '../../types/accountRoutes';
 
 export function SignUpScreen({ route }: SignedOutScreenProps<'SignUp'>) {
   const { t } = useTranslation();
   const { auth } = useServices();
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: signUpFormSchema,
     initialValues: { email: route.params.email, password: '' },
     sendRequest: ({ email, password }) => auth.signUp(email, password).then(getAuthFailureMessage),

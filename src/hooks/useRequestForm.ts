@@ -3,9 +3,9 @@ import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 
-import { getFieldErrors } from '../../locales/validationMessages';
+import { getFieldErrors } from '../locales/validationMessages';
 
-interface AccountFormOptions<Values> {
+interface RequestFormOptions<Values> {
   schema: z.ZodType<Values>;
   initialValues: Values;
   /** Receives the parsed values, and resolves to a message for the user or to null on success. */
@@ -13,11 +13,11 @@ interface AccountFormOptions<Values> {
 }
 
 /** A form that sends one request at a time and keeps what was typed when the request fails. */
-export function useAccountForm<Values extends Record<string, string>>({
+export function useRequestForm<Values extends Record<string, string>>({
   schema,
   initialValues,
   sendRequest,
-}: AccountFormOptions<Values>) {
+}: RequestFormOptions<Values>) {
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const isSubmittingRef = useRef(false);
   const formik = useFormik({
