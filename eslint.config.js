@@ -46,7 +46,7 @@ const IMPORT_ZONES = [
   },
   {
     target: ['./index.ts', './src', './functions'],
-    from: ['./dev', './test', './benchmarks', './scripts'],
+    from: ['./dev', './test', './benchmarks', './screenshots', './scripts'],
     message: 'Production code never imports development or test code.',
   },
 ];
