@@ -49,10 +49,12 @@ export function createWorkspaceCallable<
   requirement: AccessRequirement,
   handler: Handler<Request, Response, WorkspaceAccess & { caller: Caller }>,
 ) {
-  return createUserCallable(contract, async (input, { caller }) =>
-    handler(input, {
-      caller,
-      ...(await authorizeMember(caller.id, input.workspaceId, requirement)),
-    }),
-  );
+  return createPublicCallable(contract, async (input, { idToken }) => {
+    if (!idToken) throw createFailure('unauthenticated', `${contract.name} received no ID token`);
+    // The lookups run concurrently, and a revoked token is reported before a missing membership.
+    const callerLookup = requireCaller(idToken);
+    const accessLookup = authorizeMember(idToken.uid, input.workspaceId, requirement);
+    await Promise.allSettled([callerLookup, accessLookup]);
+    return handler(input, { caller: await callerLookup, ...(await accessLookup) });
+  });
 }
