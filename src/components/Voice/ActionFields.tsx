@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { projectFieldsSchema } from '../../domain/documents/project';
 import { parseDurationMs } from '../../domain/entries/parseDurationMs';
 import type { ActionFormValues } from '../../domain/voice/actionForm';
 import type { FormFields } from '../../hooks/useSheetForm';
 import { formatDurationWithUnits } from '../Entry/entryText';
-import { useFieldRowStyles } from '../Entry/useFieldRowStyles';
+import { DateAndTimeFields } from '../Timer/DateAndTimeFields';
 import { ChoiceChips } from '../UI/ChoiceChips';
-import { DateTimeField } from '../UI/DateTimeField';
 import { IsoDateField } from '../UI/IsoDateField';
 import { TextField } from '../UI/TextField';
 
@@ -28,7 +26,6 @@ function formatInterpretation(durationText = ''): string | undefined {
 /** Renders the fields that the form's action has. */
 export function ActionFields({ form: { values, errors, changeValues } }: ActionFieldsProps) {
   const { t } = useTranslation();
-  const styles = useFieldRowStyles();
   const { start, status, period } = values;
   const hasField = (name: keyof ActionFormValues) => values[name] !== undefined;
   const getTextProps = (name: (typeof TEXT_FIELDS | typeof DURATION_FIELDS)[number]) => ({
@@ -37,7 +34,6 @@ export function ActionFields({ form: { values, errors, changeValues } }: ActionF
     error: errors[name],
     onChangeText: (text: string) => changeValues({ [name]: text }),
   });
-  const handleStartChange = (timestamp: number) => changeValues({ start: timestamp });
 
   return (
     <>
@@ -45,22 +41,12 @@ export function ActionFields({ form: { values, errors, changeValues } }: ActionF
         <TextField key={name} {...getTextProps(name)} />
       ))}
       {start !== undefined && (
-        <View style={styles.row}>
-          <DateTimeField
-            mode="date"
-            label={t('entry.date')}
-            value={start}
-            onChange={handleStartChange}
-            containerStyle={styles.dateField}
-          />
-          <DateTimeField
-            mode="time"
-            label={t('entry.start')}
-            value={start}
-            onChange={handleStartChange}
-            containerStyle={styles.field}
-          />
-        </View>
+        <DateAndTimeFields
+          timeLabel={t('entry.start')}
+          value={start}
+          error={errors.start}
+          onChange={(timestamp) => changeValues({ start: timestamp })}
+        />
       )}
       {DURATION_FIELDS.filter(hasField).map((name) => (
         <TextField

@@ -6,6 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../UI/Button';
 import { IconButton } from '../UI/IconButton';
 import { Notice } from '../UI/Notice';
+import { OfflineNotice } from '../UI/OfflineNotice';
 import { Sheet } from '../UI/Sheet';
 import { TextField } from '../UI/TextField';
 import type { CommandInputState } from './useCommandInput';
@@ -52,9 +53,7 @@ export function TypedInput({ input, onClose }: TypedInputProps) {
         />
       }
     >
-      {!isOnline && (
-        <Notice tone="warning" icon="cloud-offline-outline" message={t('ai.offline')} />
-      )}
+      {!isOnline && <OfflineNotice message={t('ai.offline')} />}
       {notice && <Notice tone={notice.tone} message={notice.message} action={getNoticeAction()} />}
       {!notice && hasTranscriber === false && (
         <Notice icon="mic-off-outline" message={t('voice.notices.noTranscriber')} />
