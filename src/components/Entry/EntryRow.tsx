@@ -10,6 +10,7 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/time/units';
 import { useClockValue } from '../../hooks/useClock';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatDate } from '../../locales/dateFormats';
+import { joinDetails } from '../../locales/joinDetails';
 import type { Tone } from '../../theme/palettes';
 import { getProjectShades } from '../../theme/projectColors';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -60,7 +61,7 @@ export function EntryRow({
   const title = description || category;
   // A break says so even in a list that replaces the category.
   const showsCategory = description !== '' && (caption === undefined || entry.is_break);
-  const subtitle = [showsCategory && category, caption].filter(Boolean).join(' · ');
+  const subtitle = joinDetails([showsCategory && category, caption]);
   const startsOnListedDay = dayRange !== undefined && entry.start >= dayRange.start;
   const times = startsOnListedDay
     ? formatEntryTimes(entry)

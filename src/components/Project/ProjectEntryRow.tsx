@@ -1,6 +1,7 @@
 import { getMemberId } from '../../domain/documents/member';
 import type { FinishedEntry } from '../../domain/documents/timeEntry';
 import { useAppStore } from '../../hooks/useAppStore';
+import { joinDetails } from '../../locales/joinDetails';
 import { EntryRow } from '../Entry/EntryRow';
 
 interface ProjectEntryRowProps {
@@ -15,6 +16,6 @@ export function ProjectEntryRow({ entry }: ProjectEntryRowProps) {
       ? undefined
       : tables.members.get(getMemberId(entry.workspace_id, entry.user_id)),
   );
-  const caption = [todo?.title, otherAuthor?.invite_email].filter(Boolean).join(' · ');
+  const caption = joinDetails([todo?.title, otherAuthor?.invite_email]);
   return <EntryRow entry={entry} caption={caption} />;
 }

@@ -7,6 +7,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useOptionPicker } from '../../hooks/useChoice';
 import { usePreference } from '../../hooks/usePreference';
 import { formatDate } from '../../locales/dateFormats';
+import { selectIsOwner } from '../../store/selectors';
 import { THEME_PREFERENCE, type ThemeSetting } from '../../store/themePreference';
 import { BreakRuleRow } from '../Report/BreakRuleRow';
 import { IdleThresholdRow } from '../Timer/IdleThresholdRow';
@@ -47,7 +48,7 @@ function WeekStartRow() {
   const pickOption = useOptionPicker();
   const applyChanges = useApplyChanges();
   const workspace = useAppStore((state) => state.workspace);
-  const isOwner = useAppStore((state) => state.member.role === 'owner');
+  const isOwner = useAppStore(selectIsOwner);
 
   async function handlePress() {
     const weekday = await pickOption({
