@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { SPACING } from '../../theme/tokens';
 import { Notice } from '../UI/Notice';
+import { OfflineNotice } from '../UI/OfflineNotice';
 import { SectionHeading } from '../UI/SectionHeading';
 import { Typography } from '../UI/Typography';
 import { SentInvitationRow } from './SentInvitationRow';
@@ -15,8 +16,7 @@ export function SentInvitationSection() {
   const { invitations, hasFailure, reloadInvitations } = useSentInvitations();
 
   function renderStatus() {
-    if (!isOnline)
-      return <Notice icon="cloud-offline-outline" message={t('sentInvitations.offline')} />;
+    if (!isOnline) return <OfflineNotice message={t('sentInvitations.offline')} />;
     if (hasFailure) {
       const action = { label: t('common.tryAgain'), onPress: reloadInvitations };
       return <Notice tone="warning" message={t('sentInvitations.loadFailed')} action={action} />;
