@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { VERIFY_PURCHASE, type ReceiptStatus } from '../../domain/callables/billing';
 import type { PaidPlan, Plan } from '../../domain/plans/entitlements';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useServices';
 import type { Entitlement } from '../../services/billing';
 
@@ -18,10 +19,9 @@ export type PurchaseOutcome =
 /** Buys or restores a plan. It never writes the plan: that arrives through the workspace listener. */
 export function usePurchase() {
   const { billing, callFunction } = useServices();
-  const [runningAction, setRunningAction] = useState<StoreAction | null>(null);
+  const { activeKey: runningAction, runAction } = useExclusiveAction<StoreAction>();
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
   const [confirmedTier, setConfirmedTier] = useState<Plan>('free');
-  const isRunningRef = useRef(false);
 
   async function verifyEntitlement({ tier, receipt }: Entitlement): Promise<PurchaseOutcome> {
     const result = await callFunction(VERIFY_PURCHASE, { receipt });
@@ -30,25 +30,22 @@ export function usePurchase() {
     return result.data.status;
   }
 
-  async function runAction(action: StoreAction, sendRequest: () => Promise<PurchaseOutcome>) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setRunningAction(action);
-    setOutcome(null);
-    setOutcome(await sendRequest().catch(() => `${action}Failed` as const));
-    setRunningAction(null);
-    isRunningRef.current = false;
+  function runStoreAction(action: StoreAction, sendRequest: () => Promise<PurchaseOutcome>) {
+    return runAction(action, async () => {
+      setOutcome(null);
+      setOutcome(await sendRequest().catch(() => `${action}Failed` as const));
+    });
   }
 
   function buyTier(tier: PaidPlan) {
-    return runAction('purchase', async () => {
+    return runStoreAction('purchase', async () => {
       const result = await billing.purchase(tier);
       return result.status === 'purchased' ? verifyEntitlement(result.entitlement) : result.status;
     });
   }
 
   function restorePurchase() {
-    return runAction('restore', async () => {
+    return runStoreAction('restore', async () => {
       const entitlement = await billing.restore();
       return entitlement ? verifyEntitlement(entitlement) : 'nothingToRestore';
     });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { ListRow } from '../UI/ListRow';
 import { RowSpinner } from './RowSpinner';
-import { useExclusiveAction } from './useExclusiveAction';
 import { useMemberActions } from './useMemberActions';
 
 export function LeaveWorkspaceRow() {

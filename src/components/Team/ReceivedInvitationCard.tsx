@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { ACCEPT_INVITATION, DECLINE_INVITATION } from '../../domain/callables/teams';
 import type { ReceivedInvitation } from '../../domain/teams/invitations';
 import { useConfirm } from '../../hooks/useChoice';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useSession } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
 import { formatDate } from '../../locales/dateFormats';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../UI/Button';
 import { InvitationCard } from './InvitationCard';
-import { useExclusiveAction } from './useExclusiveAction';
 import { useServerRequest } from './useServerRequest';
 import { useSwitchWorkspace } from './useSwitchWorkspace';
 

@@ -6,12 +6,12 @@ import { MS_PER_MINUTE } from '../../domain/time/units';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useChoice } from '../../hooks/useChoice';
 import { useClockValue } from '../../hooks/useClock';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRequireFeature } from '../../hooks/useFeature';
 import { useToast } from '../../hooks/useToast';
 import { formatDate } from '../../locales/dateFormats';
 import { ListRow } from '../UI/ListRow';
 import { Monogram } from './Monogram';
-import { useExclusiveAction } from './useExclusiveAction';
 import { useInviteMember } from './useInviteMember';
 import { useServerRequest } from './useServerRequest';
 

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import type { DirectoryItem } from '../../domain/teams/workspaceDirectory';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { OptionRow } from '../UI/OptionRow';
 import { Monogram } from './Monogram';
 import { describeDirectoryItem } from './teamText';
-import { useExclusiveAction } from './useExclusiveAction';
 import { useSwitchWorkspace } from './useSwitchWorkspace';
 
 interface WorkspaceListProps {

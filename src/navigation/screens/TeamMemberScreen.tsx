@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { RateRow } from '../../components/Rate/RateRow';
 import { MemberProjectsSection } from '../../components/Team/MemberProjectsSection';
 import { RowSpinner } from '../../components/Team/RowSpinner';
-import { useExclusiveAction } from '../../components/Team/useExclusiveAction';
 import { useMemberActions } from '../../components/Team/useMemberActions';
 import { EmptyPlaceholder } from '../../components/UI/EmptyPlaceholder';
 import { ListRow } from '../../components/UI/ListRow';
@@ -13,6 +12,7 @@ import { Typography } from '../../components/UI/Typography';
 import { getMemberId, type Member } from '../../domain/documents/member';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { selectIsAdmin } from '../../store/selectors';
 import type { RootScreenProps } from '../../types/routes';
 
