@@ -9,7 +9,7 @@ import {
   SNAP_STEP_MS,
   ceilToStep,
   clampNumber,
-  limitTime,
+  clampToStep,
   roundToStep,
   snapTime,
 } from './snapping';
@@ -55,7 +55,7 @@ function getMovedRange(context: DragContext, deltaMs: number): TimeRange {
   const maxStart = day.end - (original.end > day.end ? SNAP_STEP_MS : durationMs);
   const startsAtEdges = edges.concat(edges.map((edge) => edge - durationMs));
   const snappedStart = snapTime(original.start + deltaMs, startsAtEdges, edgeToleranceMs);
-  const start = limitTime(snappedStart, minStart, maxStart);
+  const start = clampToStep(snappedStart, minStart, maxStart);
   return { start, end: start + durationMs };
 }
 
@@ -64,7 +64,7 @@ function getResizedStart(context: DragContext, deltaMs: number): number {
   const minStart = isRunning ? day.start : Math.max(day.start, original.end - MAX_DURATION_MS);
   const maxStart = Math.min(original.end, day.end) - MIN_DURATION_MS;
   const start = snapTime(original.start + deltaMs, edges, edgeToleranceMs);
-  return Math.max(limitTime(start, minStart, maxStart), minStart);
+  return Math.max(clampToStep(start, minStart, maxStart), minStart);
 }
 
 function getResizedEnd(context: DragContext, deltaMs: number): number {
@@ -72,7 +72,7 @@ function getResizedEnd(context: DragContext, deltaMs: number): number {
   const minEnd = Math.max(original.start, day.start) + MIN_DURATION_MS;
   const maxEnd = Math.min(day.end, original.start + MAX_DURATION_MS);
   const end = snapTime(original.end + deltaMs, edges, edgeToleranceMs);
-  return limitTime(end, minEnd, maxEnd);
+  return clampToStep(end, minEnd, maxEnd);
 }
 
 /** Returns the snapped, valid range after the pointer has travelled `deltaMs` along the grid. */

@@ -27,7 +27,7 @@ export function ceilToStep(timestamp: number): number {
 }
 
 /** Returns `timestamp`, or the closest step within the limits. `max` takes priority when they cross. */
-export function limitTime(timestamp: number, min: number, max: number): number {
+export function clampToStep(timestamp: number, min: number, max: number): number {
   if (timestamp < min) return Math.min(ceilToStep(min), max);
   return timestamp > max ? clampNumber(floorToStep(max), min, max) : timestamp;
 }
