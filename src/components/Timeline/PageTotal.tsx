@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TimelinePage } from '../../domain/timeline/pages';
+import { joinDetails } from '../../locales/joinDetails';
 import { TEXT_STYLES } from '../../theme/tokens';
 import { Typography } from '../UI/Typography';
 import { MAX_GRID_FONT_SCALE } from './gridDimensions';
@@ -38,7 +39,7 @@ export function PageTotal({ page }: PageTotalProps) {
       <Typography weight="semibold" isTabular>
         {workTotal}
       </Typography>{' '}
-      {[t('timeline.tracked'), ...breakLabels.map(preventWrapping)].join(' · ')}
+      {joinDetails([t('timeline.tracked'), ...breakLabels.map(preventWrapping)])}
     </Typography>
   );
 }
