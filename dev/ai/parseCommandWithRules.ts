@@ -12,7 +12,8 @@ const CLAUSE_SEPARATOR_PATTERN = new RegExp(
   `(?:[,;.?!]| and| then)+ (?:also |please )?(?=(?:${VERBS})\\b)`,
   'i',
 );
-const COURTESY_PATTERN = /^(?:(?:please|can you|could you|ok|okay),? )+|(?:,? please)?[.?!]?$/gi;
+const FILLER_PHRASE_PATTERN =
+  /^(?:(?:please|can you|could you|ok|okay),? )+|(?:,? please)?[.?!]?$/gi;
 const PERIOD_PATTERN = /(?:\bfor )?\b(today|yesterday|(?:this|last) (?:week|month|year))\b(?:'s)?/i;
 
 function includesName(names: readonly string[], name: string): boolean {
@@ -150,7 +151,7 @@ function listClauses(transcript: string): string[] {
     .replace(/\s+/g, ' ')
     .replace(/(?<=\d ?)([ap])\.m\./gi, '$1m')
     .split(CLAUSE_SEPARATOR_PATTERN)
-    .map((clause) => moveLeadingDate(clause.replace(COURTESY_PATTERN, '')));
+    .map((clause) => moveLeadingDate(clause.replace(FILLER_PHRASE_PATTERN, '')));
 }
 
 /** Gives `action` the names that the command has `created`, unless it names its own. */

@@ -2,6 +2,7 @@ import type { ProviderEvent } from '../../../src/domain/calendars/eventWrites';
 import { getSyncWindow } from '../../../src/domain/calendars/syncLimits';
 import type { PhoneUpload } from '../../../src/domain/callables/calendars';
 import type { ExternalEvent } from '../../../src/domain/documents/externalEvent';
+import { groupByKey } from '../../../src/domain/maps/groupByKey';
 import { hashDocumentId } from '../platform/hashDocumentId';
 import type { ProviderSnapshot } from './calendarAdapter';
 
@@ -29,10 +30,7 @@ export function matchPhoneEvents(
   const unmatched = new Set(storedEvents.filter((stored) => stored.deleted_at === null));
 
   function matchByKey(getKey: (event: ProviderEvent) => string) {
-    const candidatesByKey = new Map<string, ExternalEvent[]>();
-    for (const stored of unmatched) {
-      candidatesByKey.set(getKey(stored), [...(candidatesByKey.get(getKey(stored)) ?? []), stored]);
-    }
+    const candidatesByKey = groupByKey(unmatched, getKey);
     for (const event of events.filter((candidate) => !matches.has(candidate))) {
       const stored = candidatesByKey.get(getKey(event))?.shift();
       if (!stored) continue;

@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import type { EventBlock } from '../../domain/calendars/layoutEvents';
 import type { Project } from '../../domain/documents/project';
 import type { TimeRange } from '../../domain/time/ranges';
+import { joinDetails } from '../../locales/joinDetails';
 import { getProjectShades } from '../../theme/projectColors';
 import { FONT_FAMILIES } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -29,7 +30,7 @@ export const ExternalEventBlock = memo(function ExternalEventBlock(block: Extern
   const { scheme, palette } = useTheme();
   const shades = getProjectShades(project?.color, scheme);
   const textColor = { color: project ? shades.text : palette.textSecondary };
-  const details = [formatEntryTimes(event), project?.name].filter(Boolean).join(' · ');
+  const details = joinDetails([formatEntryTimes(event), project?.name]);
 
   return (
     <GridButton

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NameOption, NameQuestion } from '../../domain/voice/proposal';
+import { joinDetails } from '../../locales/joinDetails';
 import { SPACING } from '../../theme/tokens';
 import { ChoiceChips } from '../UI/ChoiceChips';
 import { Typography } from '../UI/Typography';
-import { joinParts } from './proposalText';
 
 interface NameChoiceProps {
   question: NameQuestion;
@@ -21,7 +21,7 @@ export function NameChoice({ question, onAnswer }: NameChoiceProps) {
     if (kind === 'none') return t('common.noProject');
     if (kind === 'new')
       return t(subject === 'client' ? 'voice.newClient' : 'voice.newProject', { name });
-    return joinParts(name, parentName, isArchived && t('catalog.statuses.archived'));
+    return joinDetails([name, parentName, isArchived && t('catalog.statuses.archived')]);
   }
 
   return (

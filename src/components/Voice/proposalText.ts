@@ -1,14 +1,11 @@
 import { formatEstimate } from '../../domain/todos/todoForm';
 import type { PlanError, ProposalPlan } from '../../domain/voice/proposal';
 import { formatDate } from '../../locales/dateFormats';
+import { joinDetails } from '../../locales/joinDetails';
 import { translator } from '../../locales/translator';
 import { getValidationMessage } from '../../locales/validationMessages';
 import { formatDurationWithUnits, formatEntryTimes } from '../Entry/entryText';
 import { formatDateRange } from '../Report/reportFormats';
-
-export function joinParts(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function formatHeadline({ action, names, times, report }: ProposalPlan): string {
   const duration = times?.end ? formatDurationWithUnits(times.end - times.start) : '';
@@ -18,7 +15,7 @@ export function formatHeadline({ action, names, times, report }: ProposalPlan): 
     case 'createProject':
       return action.projectName;
     case 'logTime':
-      return joinParts(duration, action.description);
+      return joinDetails([duration, action.description]);
     case 'startTimer':
       return action.description;
     case 'stopTimer':
@@ -36,8 +33,8 @@ export function formatHeadline({ action, names, times, report }: ProposalPlan): 
 export function listDetailLines({ action, names, times, error }: ProposalPlan): string[] {
   const estimateMinutes = action.type === 'addTodo' ? action.estimateMinutes : null;
   const lines = [
-    times && joinParts(formatDate(times.start, 'weekdayDayMonth'), formatEntryTimes(times)),
-    joinParts(names?.project, names?.client) ||
+    times && joinDetails([formatDate(times.start, 'weekdayDayMonth'), formatEntryTimes(times)]),
+    joinDetails([names?.project, names?.client]) ||
       (times && !error && translator.t('common.noProject')),
     estimateMinutes !== null &&
       translator.t('todo.estimated', { estimate: formatEstimate(estimateMinutes) }),
