@@ -14,7 +14,7 @@ import firebaseConfig from '../firebase.dev.json';
 import { runCommand } from './support/commands';
 import { EMULATOR_ENVIRONMENT, EMULATOR_NAMES, runWithEmulators } from './support/emulators';
 import { DEV_FUNCTIONS_BUNDLE } from './support/functionsBundle';
-import { LOOPBACK_HOST, requireFreePort } from './support/ports';
+import { LOOPBACK_HOST, requireFreePort, waitUntilListening } from './support/ports';
 import { SetupError, runScript } from './support/runScript';
 
 const FLAGS = ['--lan', '--interactive'];
@@ -96,7 +96,7 @@ void runScript(async () => {
     await runWithEmulators({ configPath, dataDirectory: DATA_DIRECTORY }, async () => {
       await seedDemoLogins(EMULATOR_ENVIRONMENT);
       await functionsBundler.watch();
-      printSummary(isLan, aiProviderName);
+      void waitUntilListening(METRO_PORT).then(() => printSummary(isLan, aiProviderName));
       await runExpo(isLan, flags.includes('--interactive'));
     });
   } finally {

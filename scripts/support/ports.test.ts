@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-import { LOOPBACK_HOST, requireFreePort } from './ports';
+import { LOOPBACK_HOST, requireFreePort, waitUntilListening } from './ports';
 
 let server;
 let port;
@@ -26,4 +26,13 @@ test('requireFreePort resolves when the port is free', async () => {
   await once(server.close(), 'close');
 
   await expect(requireFreePort(port, 'Expo')).resolves.toBeUndefined();
+});
+
+test('waitUntilListening resolves only after the server has started', async () => {
+  await once(server.close(), 'close');
+  setTimeout(() => server.listen(port, LOOPBACK_HOST), 50);
+
+  await waitUntilListening(port);
+
+  expect(server.listening).toBe(true);
 });
