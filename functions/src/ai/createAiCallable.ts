@@ -4,8 +4,9 @@ import type { z } from 'zod';
 import { AI_REQUESTS_PER_DAY, AI_REQUESTS_PER_MINUTE } from '../../../src/domain/ai/requestLimits';
 import type { CallableContract } from '../../../src/domain/callables/callable';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../../src/domain/time/units';
-import type { WorkspaceAccess } from '../platform/authorization';
-import { createWorkspaceCallable } from '../platform/callables';
+import { authorizeCaller, type WorkspaceAccess } from '../platform/authorization';
+import { createPublicCallable } from '../platform/callables';
+import { requireIdToken } from '../platform/callers';
 import { createFailure } from '../platform/failures';
 import { consumeQuota } from '../platform/rateLimits';
 import { AiError } from './AiError';
@@ -32,8 +33,13 @@ export function createAiCallable<
     context: WorkspaceAccess & { signal: AbortSignal },
   ) => Promise<z.input<Response>>,
 ) {
-  return createWorkspaceCallable(contract, { feature }, async (input, { caller, ...access }) => {
-    const limit = await consumeQuota(`ai_${caller.id}`, AI_LIMITS);
+  return createPublicCallable(contract, async (input, context) => {
+    const idToken = requireIdToken(context.idToken);
+    const authorization = authorizeCaller(idToken, input.workspaceId, { feature });
+    const [access, limit] = await Promise.all([
+      authorization,
+      consumeQuota(`ai_${idToken.uid}`, AI_LIMITS, authorization),
+    ]);
     if (limit) {
       throw createFailure(
         limit.reason,

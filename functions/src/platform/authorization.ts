@@ -1,6 +1,10 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+import { getFirestore, type DocumentSnapshot } from 'firebase-admin/firestore';
+
 import { getMemberId, isAdminRole, type Member } from '../../../src/domain/documents/member';
 import type { Workspace } from '../../../src/domain/documents/workspace';
 import { hasFeature, type PaidFeature } from '../../../src/domain/plans/entitlements';
+import { requireCaller, type Caller } from './callers';
 import { getCollection } from './documents';
 import { createFailure } from './failures';
 
@@ -21,10 +25,10 @@ export async function authorizeMember(
   workspaceId: string,
   requirement: AccessRequirement,
 ): Promise<WorkspaceAccess> {
-  const [workspaceSnapshot, memberSnapshot] = await Promise.all([
-    getCollection('workspaces').doc(workspaceId).get(),
-    getCollection('members').doc(getMemberId(workspaceId, userId)).get(),
-  ]);
+  const [workspaceSnapshot, memberSnapshot] = (await getFirestore().getAll(
+    getCollection('workspaces').doc(workspaceId),
+    getCollection('members').doc(getMemberId(workspaceId, userId)),
+  )) as [DocumentSnapshot<Workspace>, DocumentSnapshot<Member>];
   const workspace = workspaceSnapshot.data();
   const member = memberSnapshot.data();
   if (!workspace || member?.status !== 'active') {
@@ -50,4 +54,16 @@ export async function authorizeMember(
     );
   }
   return { workspace, member };
+}
+
+/** Checks `idToken` and the membership concurrently. A revoked token is reported first. */
+export async function authorizeCaller(
+  idToken: DecodedIdToken,
+  workspaceId: string,
+  requirement: AccessRequirement,
+): Promise<WorkspaceAccess & { caller: Caller }> {
+  const callerLookup = requireCaller(idToken);
+  const accessLookup = authorizeMember(idToken.uid, workspaceId, requirement);
+  await Promise.allSettled([callerLookup, accessLookup]);
+  return { caller: await callerLookup, ...(await accessLookup) };
 }

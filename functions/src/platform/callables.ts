@@ -3,8 +3,8 @@ import { onCall } from 'firebase-functions/https';
 import type { z } from 'zod';
 
 import type { CallableContract } from '../../../src/domain/callables/callable';
-import { authorizeMember, type AccessRequirement, type WorkspaceAccess } from './authorization';
-import { requireCaller, type Caller } from './callers';
+import { authorizeCaller, type AccessRequirement, type WorkspaceAccess } from './authorization';
+import { requireCaller, requireIdToken, type Caller } from './callers';
 import { createFailure } from './failures';
 
 type Handler<Request extends z.ZodType, Response extends z.ZodType, Context> = (
@@ -49,12 +49,7 @@ export function createWorkspaceCallable<
   requirement: AccessRequirement,
   handler: Handler<Request, Response, WorkspaceAccess & { caller: Caller }>,
 ) {
-  return createPublicCallable(contract, async (input, { idToken }) => {
-    if (!idToken) throw createFailure('unauthenticated', `${contract.name} received no ID token`);
-    // The lookups run concurrently, and a revoked token is reported before a missing membership.
-    const callerLookup = requireCaller(idToken);
-    const accessLookup = authorizeMember(idToken.uid, input.workspaceId, requirement);
-    await Promise.allSettled([callerLookup, accessLookup]);
-    return handler(input, { caller: await callerLookup, ...(await accessLookup) });
-  });
+  return createPublicCallable(contract, async (input, { idToken }) =>
+    handler(input, await authorizeCaller(requireIdToken(idToken), input.workspaceId, requirement)),
+  );
 }

@@ -39,6 +39,11 @@ export async function findCaller(token: DecodedIdToken | undefined): Promise<Cal
   };
 }
 
+export function requireIdToken(token: DecodedIdToken | undefined): DecodedIdToken {
+  if (!token) throw createFailure('unauthenticated', 'The request has no ID token');
+  return token;
+}
+
 export async function requireCaller(token: DecodedIdToken | undefined): Promise<Caller> {
   const caller = await findCaller(token);
   if (!caller) throw createFailure('unauthenticated', 'The ID token is missing or was revoked');
