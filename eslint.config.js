@@ -161,6 +161,11 @@ module.exports = defineConfig([
           selector: `Literal[value=${COLOR_PATTERN}], TemplateElement[value.raw=${COLOR_PATTERN}]`,
           message: 'Colour literals belong in src/theme.',
         },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(ActivityIndicator|DateTimePicker|Picker|ScrollView|Switch)$/] > JSXAttribute[name.name="aria-label"]',
+          message: 'This component does not convert aria-label on a phone; use accessibilityLabel.',
+        },
       ],
     },
   },

@@ -18,7 +18,7 @@ export function ExportButton({ filter }: ExportButtonProps) {
   if (isExporting)
     return (
       <ActivityIndicator
-        aria-label={t('csvExport.preparing')}
+        accessibilityLabel={t('csvExport.preparing')}
         color={palette.text}
         style={styles.indicator}
       />

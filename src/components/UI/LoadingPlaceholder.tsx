@@ -12,7 +12,7 @@ export function LoadingPlaceholder({ message }: LoadingPlaceholderProps) {
   const { palette } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={message} color={palette.textSecondary} />
+      <ActivityIndicator accessibilityLabel={message} color={palette.textSecondary} />
       <Typography color="textSecondary" isCentered>
         {message}
       </Typography>

@@ -21,7 +21,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessible
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={rowProps.isDisabled}
