@@ -75,7 +75,8 @@ function serializeRows(rows: string[][], delimiter: string): string {
     // Some spreadsheets split at any of these, whichever one the file uses.
     quotes: (cell: string) => /[,;\t]/.test(cell),
   });
-  return text + LINE_ENDING;
+  // Unlike concatenation, join copies the text, which releases the many small strings behind it.
+  return [text, LINE_ENDING].join('');
 }
 
 /**
