@@ -53,6 +53,7 @@ export function getPlanErrorMessage(error: PlanError): string | null {
     case 'planRequired':
       return translator.t(`callFailure.${error.status}`);
     case 'noRunningTimer':
+    case 'timerStartedLater':
     case 'timerTooLong':
       return translator.t(`voice.errors.${error.status}`);
   }

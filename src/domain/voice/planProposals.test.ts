@@ -132,6 +132,17 @@ describe('timers', () => {
       expect(planActions([action], { timeEntries })[0].error).toEqual({ status: 'timerTooLong' });
     },
   );
+
+  test.each([{ type: 'stopTimer' }, START_TIMER])(
+    '$type does not stop a timer that started after the command was sent',
+    (action) => {
+      const timeEntries = [buildEntry(buildTimes('15:05', null))];
+
+      const [plan] = planActions([action], { timeEntries });
+
+      expect(plan).toMatchObject({ changes: [], error: { status: 'timerStartedLater' } });
+    },
+  );
 });
 
 describe('names', () => {

@@ -108,6 +108,9 @@ export function planStopTimer(scope: PlanScope): ProposalEffect {
     (entry) => entry.end === null,
   );
   if (!timer) return { changes: [], questions: [], error: { status: 'noRunningTimer' } };
+  // `scope.now` is when the command was sent, and another device can start a timer during review.
+  if (timer.start > scope.now)
+    return { changes: [], questions: [], error: { status: 'timerStartedLater' } };
   if (scope.now - timer.start > MAX_ENTRY_DURATION_MS)
     return { changes: [], questions: [], error: { status: 'timerTooLong' } };
   return {
@@ -125,7 +128,7 @@ export function planStartTimer(
 ): ProposalEffect {
   const { id, fields, effect } = resolveEntry(proposal, action, scope);
   const stop = planStopTimer(scope);
-  if (stop.error?.status === 'timerTooLong') return { ...effect, error: stop.error };
+  if (stop.error && stop.error.status !== 'noRunningTimer') return { ...effect, error: stop.error };
   return {
     ...effect,
     changes: [...effect.changes, ...stop.changes, buildStartChange(id, scope.now, fields)],

@@ -31,7 +31,8 @@ export interface NameQuestion {
   selectedId: string | null;
 }
 
-export type PlanError = Refusal | { status: 'unanswered' | 'noRunningTimer' | 'timerTooLong' };
+export type PlanError =
+  Refusal | { status: 'unanswered' | 'noRunningTimer' | 'timerStartedLater' | 'timerTooLong' };
 
 /** What confirming one proposal does. */
 export interface ProposalEffect {
