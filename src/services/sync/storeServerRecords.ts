@@ -1,8 +1,8 @@
-import { getTimerCopyId } from '../../domain/changes/invertEdits';
 import type { DocumentRecord } from '../../domain/documents/collections';
 import { MAX_ENTRY_DURATION_MS } from '../../domain/documents/limits';
 import { findExtraTimers } from '../../domain/sync/findExtraTimers';
 import { mergeServerRecords } from '../../domain/sync/mergeVersions';
+import { findTimerCopy, mergeIntoTimerCopy } from '../../domain/sync/replacedTimers';
 import { buildStopChange } from '../../domain/timer/timerChanges';
 import type { SyncContext } from './syncContext';
 
@@ -22,14 +22,19 @@ export function stopExtraTimers({ replica, syncStore }: SyncContext): void {
     syncStore.setState((state) => ({ cappedEntryIds: [...state.cappedEntryIds, ...cappedIds] }));
 }
 
-/** An offline edit can restore a timer that Undo replaced with a copy, which counts its time twice. */
-function deleteReplacedTimers({ replica }: SyncContext, records: readonly DocumentRecord[]): void {
-  const { tables, member, applyChanges } = replica.getState();
+/**
+ * An offline edit can restore a timer that Undo replaced with a copy, which counts its time twice.
+ * Moves that edit to the copy, and deletes the original again.
+ */
+function mergeReplacedTimers({ replica }: SyncContext, records: readonly DocumentRecord[]): void {
+  const { tables, member, applyChanges, putDocuments } = replica.getState();
   for (const { collection, document } of records) {
-    if (collection !== 'timeEntries' || document.deleted_at !== null) continue;
-    const copy = tables.timeEntries.get(getTimerCopyId(document.id));
-    if (copy?.user_id === member.user_id)
-      applyChanges([{ type: 'delete', collection, id: document.id }]);
+    if (collection !== 'timeEntries' || document.user_id !== member.user_id) continue;
+    const original = tables.timeEntries.get(document.id);
+    const copy = findTimerCopy(tables, document.id);
+    if (!original || !copy) continue;
+    void putDocuments([{ collection, document: mergeIntoTimerCopy(copy, original) }]);
+    applyChanges([{ type: 'delete', collection, id: original.id }]);
   }
 }
 
@@ -40,10 +45,9 @@ export function storeServerRecords(
 ): Promise<boolean> {
   const { tables, putDocuments, flushStorage } = context.replica.getState();
   const records = mergeServerRecords(tables, serverRecords);
-  if (records.length === 0) return flushStorage();
-
-  const saveResult = putDocuments(records);
-  deleteReplacedTimers(context, records);
+  const saveResult = records.length > 0 ? putDocuments(records) : flushStorage();
+  // Unchanged records count too: a copy can arrive between the reply to an edit and its echo.
+  mergeReplacedTimers(context, serverRecords);
   stopExtraTimers(context);
   return saveResult;
 }
