@@ -1,15 +1,21 @@
 import { useLayoutEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import type { TimeEntry } from '../../domain/documents/timeEntry';
 import { getYAfter } from '../../domain/drag/geometry';
 import type { TimeRange } from '../../domain/time/ranges';
-import { getOpeningPosition } from '../../domain/timeline/openingPosition';
+import {
+  findNearestTrackedClockTimeMs,
+  getOpeningPosition,
+} from '../../domain/timeline/openingPosition';
 import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
 import { selectOwnEntries } from '../../store/selectors';
 import type { GridViewport } from './gestures/useGridViewport';
 import { useStableCallback } from './gestures/useStableCallback';
 
 const ENTRY_TOP_MARGIN = 40;
+/** An entry counts as visible when it reaches this far into the viewport. */
+const MIN_VISIBLE_HEIGHT = 32;
 /** People log what they have done, so most of the screen shows the time before now. */
 const NOW_WINDOW_FRACTION = 0.42;
 
@@ -22,6 +28,19 @@ export function useOpeningScroll(viewport: GridViewport, range: TimeRange) {
   const openedStartRef = useRef<number | null>(null);
   const isSwipeRef = useRef(false);
 
+  const getY = (timeMs: number) => getYAfter(timeMs, pixelsPerHour.get());
+
+  /** Returns the scroll offset that shows now, or the nearest of `entries` if that hides them all. */
+  function getTodayOffset(entries: readonly TimeEntry[], nowClockTimeMs: number): number {
+    const topMargin = windowHeight * NOW_WINDOW_FRACTION;
+    const nowOffset = getY(nowClockTimeMs) - topMargin;
+    const nearestY = getY(findNearestTrackedClockTimeMs(entries, Date.now()) ?? nowClockTimeMs);
+    const isNearestVisible =
+      nearestY >= nowOffset + MIN_VISIBLE_HEIGHT &&
+      nearestY <= nowOffset + height.get() - MIN_VISIBLE_HEIGHT;
+    return isNearestVisible ? nowOffset : nearestY - topMargin;
+  }
+
   const scrollToOpening = useStableCallback(() => {
     const isSwipe = isSwipeRef.current;
     const entries = selectOwnEntries(store.getState(), range);
@@ -30,17 +49,15 @@ export function useOpeningScroll(viewport: GridViewport, range: TimeRange) {
       range,
       Date.now(),
     );
-    const getY = (timeMs: number) => getYAfter(timeMs, pixelsPerHour.get());
     const isVisible = (y: number) =>
       y > scrollOffset.get() && y < scrollOffset.get() + height.get();
 
     // A swipe keeps the hours in view, unless that would hide all of the new page's entries.
     if (isSwipe && (entries.length === 0 || entryClockTimesMs.map(getY).some(isVisible))) return;
-    const topMargin = isNow ? windowHeight * NOW_WINDOW_FRACTION : ENTRY_TOP_MARGIN;
-    scrollView.current?.scrollTo({
-      y: Math.max(0, getY(clockTimeMs) - topMargin),
-      animated: isSwipe,
-    });
+    const offset = isNow
+      ? getTodayOffset(entries, clockTimeMs)
+      : getY(clockTimeMs) - ENTRY_TOP_MARGIN;
+    scrollView.current?.scrollTo({ y: Math.max(0, offset), animated: isSwipe });
   });
 
   useLayoutEffect(() => {

@@ -1,4 +1,6 @@
 import type { TimeEntry } from '../documents/timeEntry';
+import { clampNumber } from '../drag/snapping';
+import { getEntryRange } from '../entries/segments';
 import type { TimeRange } from '../time/ranges';
 import { MS_PER_HOUR } from '../time/units';
 import { getClockTimeMs } from './layoutBlocks';
@@ -18,4 +20,16 @@ export function getOpeningPosition(entries: readonly TimeEntry[], range: TimeRan
   const firstTimeMs =
     entries.length > 0 ? Math.min(...entryClockTimesMs) : EMPTY_PAGE_CLOCK_TIME_MS;
   return { clockTimeMs: isNow ? getClockTimeMs(now) : firstTimeMs, isNow, entryClockTimesMs };
+}
+
+/** Returns the clock time inside `entries` that is closest to `now`, or null without entries. */
+export function findNearestTrackedClockTimeMs(
+  entries: readonly TimeEntry[],
+  now: number,
+): number | null {
+  const [nearestTime] = entries
+    .map((entry) => getEntryRange(entry, now))
+    .map(({ start, end }) => clampNumber(now, start, end))
+    .sort((first, second) => Math.abs(first - now) - Math.abs(second - now));
+  return nearestTime === undefined ? null : getClockTimeMs(nearestTime);
 }

@@ -227,6 +227,24 @@ describe('choosing a day', () => {
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 344, animated: false });
   });
+
+  test('today opens at now when an entry is visible there', async () => {
+    await renderApp({ timeEntries: [buildEntry(parseRange('12:00', '13:00'))] });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+      y: expect.closeTo(544, 0),
+      animated: false,
+    });
+  });
+
+  test('today opens at the nearest entry when none is visible at now', async () => {
+    await renderApp({ timeEntries: [buildEntry(parseRange('06:00', '07:30'))] });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+      y: expect.closeTo(4, 0),
+      animated: false,
+    });
+  });
 });
 
 describe('the week view', () => {
