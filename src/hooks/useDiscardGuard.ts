@@ -1,8 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from './useChoice';
+import { useConfirmDiscard } from './useConfirmDiscard';
 import { useRootNavigation } from './useRootNavigation';
 import { useUnloadWarning } from './useUnloadWarning';
 
@@ -18,9 +17,8 @@ export function hasDirtyForm(): boolean {
  * before closing the screen.
  */
 export function useDiscardGuard(isDirty: boolean): () => void {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const isCloseAllowedRef = useRef(false);
   useUnloadWarning(isDirty);
 
@@ -33,16 +31,7 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   }, [isDirty]);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const shouldClose =
-      isCloseAllowedRef.current ||
-      (await confirm({
-        title: t('discardChanges.title'),
-        message: t('discardChanges.message'),
-        confirmLabel: t('discardChanges.confirm'),
-        cancelLabel: t('discardChanges.cancel'),
-        isDestructive: true,
-      }));
-    if (shouldClose) navigation.dispatch(data.action);
+    if (isCloseAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return useCallback(() => {

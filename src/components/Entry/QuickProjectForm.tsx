@@ -8,6 +8,7 @@ import { findProjectByName } from '../../domain/projects/findByName';
 import { buildProjectCreation } from '../../domain/projects/projectChanges';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import { getFieldErrors } from '../../locales/validationMessages';
@@ -30,6 +31,7 @@ export function QuickProjectForm({ initialName, onPick, onCancel }: QuickProject
   const { t } = useTranslation();
   const { createId } = useServices();
   const applyChanges = useApplyChanges();
+  const confirmDiscard = useConfirmDiscard();
   const projects = useAppStore((state) => state.tables.projects.list());
   const [newProjectId] = useState(createId);
   const form = useFormik({
@@ -58,11 +60,15 @@ export function QuickProjectForm({ initialName, onPick, onCancel }: QuickProject
     onPick(change.id);
   }
 
+  async function handleCancel(): Promise<void> {
+    if (!form.dirty || (await confirmDiscard())) onCancel();
+  }
+
   const duplicateKind = duplicate?.status === 'archived' ? 'archived' : 'active';
   return (
     <Sheet
       title={t('projectPicker.newProject')}
-      onClose={onCancel}
+      onClose={handleCancel}
       footer={
         <Button
           label={t(

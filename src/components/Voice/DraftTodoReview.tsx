@@ -10,6 +10,7 @@ import {
   type DraftValues,
 } from '../../domain/voice/draftTodos';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../UI/Button';
@@ -37,17 +38,24 @@ export function DraftTodoReview({
   const { t } = useTranslation();
   const { createId } = useServices();
   const applyChanges = useApplyChanges();
+  const confirmDiscard = useConfirmDiscard();
   const isAcceptStartedRef = useRef(false);
+  const [isEdited, setIsEdited] = useState(false);
   const [drafts, setDrafts] = useState(() => todos.map((todo) => getDraftValues(createId(), todo)));
   const count = drafts.length;
 
   function handleChange(id: string, values: Partial<DraftValues>) {
+    setIsEdited(true);
     setDrafts(drafts.map((draft) => (draft.id === id ? { ...draft, ...values } : draft)));
   }
 
   function handleRemove(id: string) {
     if (count === 1) onBack();
     else setDrafts(drafts.filter((draft) => draft.id !== id));
+  }
+
+  async function handleBack() {
+    if (!isEdited || (await confirmDiscard())) onBack();
   }
 
   async function handleAccept() {
@@ -66,7 +74,7 @@ export function DraftTodoReview({
         isDisabled={!drafts.every(isDraftValid)}
         onPress={handleAccept}
       />
-      <Button label={t('pasteTodos.back')} variant="text" isCompact onPress={onBack} />
+      <Button label={t('pasteTodos.back')} variant="text" isCompact onPress={handleBack} />
     </>
   );
 

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getActionFormValues, reviseProposal } from '../../domain/voice/actionForm';
 import type { ProposalPlan } from '../../domain/voice/proposal';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { usePrompt } from '../../hooks/usePrompt';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -35,6 +37,8 @@ export function ProposalReview({
   const styles = useStyles();
   const navigation = useRootNavigation();
   const openPrompt = usePrompt();
+  const confirmDiscard = useConfirmDiscard();
+  const [isEdited, setIsEdited] = useState(false);
   const { plans, updateProposal, removeProposal, applyProposals } = useProposals(parsed);
   const { transcript } = parsed.command;
   const isBlocked = plans.some((plan) => plan.error);
@@ -42,7 +46,13 @@ export function ProposalReview({
   async function handleEdit(plan: ProposalPlan) {
     if (!navigation.isFocused()) return;
     const action = await openPrompt('ProposalEditor', { values: getActionFormValues(plan) });
-    if (action) updateProposal(plan.id, (proposal) => reviseProposal(proposal, action));
+    if (!action) return;
+    setIsEdited(true);
+    updateProposal(plan.id, (proposal) => reviseProposal(proposal, action));
+  }
+
+  async function handleEditTranscript() {
+    if (!isEdited || (await confirmDiscard())) onEditTranscript();
   }
 
   async function handleConfirm() {
@@ -68,7 +78,7 @@ export function ProposalReview({
     <Sheet title={t('voice.title')} onClose={onClose} footer={footer}>
       <Touchable
         aria-label={t('voice.editTranscript', { transcript })}
-        onPress={() => onEditTranscript()}
+        onPress={handleEditTranscript}
         style={styles.bubble}
       >
         <Typography color="onPrimary" numberOfLines={6} style={styles.transcript}>

@@ -42,6 +42,17 @@ test('an edited draft is saved as edited', async () => {
   expect(tables.todos.list()).toMatchObject([{ title: 'Fix the header' }]);
 });
 
+test('returning to the text asks before discarding an edited draft', async () => {
+  await openSheet();
+  await findTodos('- footer');
+  await pressButton('Edit: Footer');
+  await typeText('Title', 'Fix the header');
+
+  await pressButton('Back to the text');
+
+  expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+});
+
 test('a removed draft is not saved', async () => {
   const { tables } = await openSheet();
   await findTodos();

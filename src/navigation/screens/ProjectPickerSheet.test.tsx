@@ -45,6 +45,35 @@ describe('project picker', () => {
     expect(tables.projects.list()).toHaveLength(10);
   });
 
+  test('Keep editing keeps the typed name when New project is closed', async () => {
+    await openEditor();
+    await typeNewProjectName('Branding');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Project name')).toHaveDisplayValue('Branding');
+  });
+
+  test('Discard changes returns from New project to the list', async () => {
+    await openEditor();
+    await typeNewProjectName('Branding');
+
+    await pressButton('Close');
+    await pressButton('Discard changes');
+
+    expect(screen.getByRole('button', { name: 'New project' })).toBeOnTheScreen();
+  });
+
+  test('closing New project without a name returns to the list at once', async () => {
+    await openEditor();
+    await typeNewProjectName('');
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'New project' })).toBeOnTheScreen();
+  });
+
   test('New project is hidden from a member', async () => {
     await openEditor({}, { plan: 'team', role: 'member' });
 

@@ -107,6 +107,17 @@ describe('reviewing', () => {
     expect(screen.getByText('Wed, 13 Jan · 13:00 – 13:45')).toBeOnTheScreen();
   });
 
+  test('returning to the command asks before discarding an edited card', async () => {
+    await reviewCommand(ACME_COMMAND);
+    await pressButton('Edit: Log time');
+    await typeText('Duration', '45m');
+    await pressButton('Done');
+
+    await pressButton(`Edit command: ${ACME_COMMAND}`);
+
+    expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+  });
+
   test('the editor refuses a duration of 30 hours', async () => {
     await reviewCommand(ACME_COMMAND);
     await pressButton('Edit: Log time');
