@@ -20,7 +20,10 @@ export function listClientProjects(tables: DocumentTables, clientId: string): Pr
 }
 
 export function listClientEntries(tables: DocumentTables, clientId: string): FinishedEntry[] {
-  const projectIds = listClientProjects(tables, clientId).map((project) => project.id);
+  const projectIds = tables.projects
+    .listIncludingTombstones()
+    .filter((project) => project.client_id === clientId)
+    .map((project) => project.id);
   return listProjectEntries(tables, projectIds);
 }
 

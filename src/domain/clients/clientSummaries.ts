@@ -8,9 +8,11 @@ import {
   type ListQuery,
 } from '../projects/listQuery';
 import { listProjectSummaries, type ProjectSummary } from '../projects/projectSummaries';
+import { aggregateEntries } from '../revenue/aggregateEntries';
 import type { BudgetUse } from '../revenue/budget';
 import { selectPricing } from '../revenue/selectPricing';
-import { sumTotals, type Totals } from '../revenue/totals';
+import type { Totals } from '../revenue/totals';
+import { getMonthRange } from '../time/days';
 import { groupEntriesByClient } from './clientEntries';
 import { getUnbilledTime } from './unbilledTime';
 
@@ -53,13 +55,14 @@ export function listClientSummaries(
   const entriesByClient = groupEntriesByClient(state.tables.timeEntries.list(), pricing);
 
   return state.tables.clients.list().map((client) => {
-    const summaries = projectSummaries.filter(({ project }) => project.client_id === client.id);
-    const active = summaries.filter(({ project }) => project.status === 'active');
+    const activeSummaries = projectSummaries.filter(
+      ({ project }) => project.client_id === client.id && project.status === 'active',
+    );
     const entries = entriesByClient.get(client.id) ?? [];
     return {
       client,
-      budgetWarnings: listBudgetWarnings(active),
-      month: sumTotals(summaries.map((summary) => summary.month)),
+      budgetWarnings: listBudgetWarnings(activeSummaries),
+      month: aggregateEntries(entries, pricing, { periods: [getMonthRange(today)] }).total,
       unbilled: getUnbilledTime(entries, pricing, client.billed_through).total,
     };
   });

@@ -62,7 +62,7 @@ function maskEmailAddresses(text: string): string {
 }
 
 function listWorkMs({ workspace, entries }: DashboardSource, periods: TimeRange[]): number[] {
-  const emptyPricing = { workspace, projects: new Map(), rates: new Map() };
+  const emptyPricing = { workspace, clients: new Map(), projects: new Map(), rates: new Map() };
   return aggregateEntries(entries, emptyPricing, { periods }).byPeriod.map(({ workMs }) => workMs);
 }
 

@@ -33,3 +33,9 @@ export interface Rate extends RateFields, SyncFields {
 export function getRateId(workspaceId: string, subjectId: string): string {
   return `${workspaceId}_${subjectId}`;
 }
+
+/** Whether `rate` was deleted because its client or project `subject` was, and not before that. */
+export function isDeletedWithSubject(rate: Rate, subject: SyncFields | undefined): boolean {
+  if (!subject || subject.deleted_at === null || rate.deleted_at === null) return false;
+  return rate.deleted_at >= subject.deleted_at;
+}

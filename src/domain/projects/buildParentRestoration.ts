@@ -1,7 +1,7 @@
 import type { Change } from '../changes/change';
 import type { Client } from '../documents/client';
 import type { Project } from '../documents/project';
-import { getRateId } from '../documents/rate';
+import { getRateId, isDeletedWithSubject } from '../documents/rate';
 import type { DocumentTables } from '../tables/documentTables';
 import { buildProjectUpdate } from './projectChanges';
 
@@ -21,10 +21,9 @@ function listDeletedClients(projects: readonly Project[], { clients }: DocumentT
     .filter((client) => client.deleted_at !== null && clientIds.has(client.id));
 }
 
-/** A document that was deleted together with `parent` has the same `deleted_at`. */
 function buildRateRestoration(parent: Client | Project, { rates }: DocumentTables): Change[] {
   const rate = rates.getIncludingTombstone(getRateId(parent.workspace_id, parent.id));
-  if (rate?.deleted_at !== parent.deleted_at) return [];
+  if (!rate || !isDeletedWithSubject(rate, parent)) return [];
   return [{ type: 'restore', collection: 'rates', id: rate.id }];
 }
 
@@ -35,6 +34,7 @@ function buildClientRestoration(client: Client, tables: DocumentTables): Change[
   ];
 }
 
+/** A todo that was deleted together with `project` has the same `deleted_at`. */
 function buildProjectRestoration(project: Project, tables: DocumentTables): Change[] {
   const todos = tables.todos
     .listIncludingTombstones()
@@ -48,9 +48,8 @@ function buildProjectRestoration(project: Project, tables: DocumentTables): Chan
 }
 
 /**
- * A device can delete a project before it receives an entry on it, and that entry then has no value.
- * Returns the changes that restore each such project as archived, and each deleted client that has a
- * project, with their rates.
+ * A device can delete a project before it receives an entry on it. Returns the changes that restore
+ * each such project as archived, and each deleted client that has a project, with their rates.
  */
 export function buildParentRestoration(tables: DocumentTables): Change[] {
   const projects = listDeletedProjectsWithEntries(tables);

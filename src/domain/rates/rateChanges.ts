@@ -3,6 +3,10 @@ import { getChangedFields } from '../changes/editableFields';
 import { getRateId, type RateFields } from '../documents/rate';
 import { getRateFields, type Pricing } from '../revenue/pricing';
 
+function hasRate(pricing: Pricing, rateId: string): boolean {
+  return pricing.rates.get(rateId)?.deleted_at === null;
+}
+
 /** Sets `fields` on the rate document of `subjectId`, and creates it on first use. */
 export function buildRateUpdate(
   pricing: Pricing,
@@ -15,12 +19,12 @@ export function buildRateUpdate(
   if (Object.keys(changedFields).length === 0) return [];
 
   const id = getRateId(pricing.workspace.id, subjectId);
-  return pricing.rates.has(id)
+  return hasRate(pricing, id)
     ? [{ type: 'update', collection: 'rates', id, fields: changedFields }]
     : [{ type: 'create', collection: 'rates', id, fields: allFields }];
 }
 
 export function buildRateDeletion(pricing: Pricing, subjectId: string): Change[] {
   const id = getRateId(pricing.workspace.id, subjectId);
-  return pricing.rates.has(id) ? [{ type: 'delete', collection: 'rates', id }] : [];
+  return hasRate(pricing, id) ? [{ type: 'delete', collection: 'rates', id }] : [];
 }

@@ -7,7 +7,7 @@ import { selectPricing } from '../revenue/selectPricing';
 import { EMPTY_TOTALS, addTotals, createTotals, type Totals } from '../revenue/totals';
 import type { DocumentTables } from '../tables/documentTables';
 import { splitIntoPeriods, type ChartPeriods } from './chartPeriods';
-import type { ReportFilter } from './reportFilter';
+import { getProjectClientId, type ReportFilter } from './reportFilter';
 
 export interface ReportSource {
   workspace: Workspace;
@@ -51,8 +51,7 @@ export function groupReport(
 ): ReportGroup[] {
   const groups = new Map<string | null, ReportGroup>();
   report.byProject.forEach(({ total }, projectId) => {
-    const id =
-      grouping === 'project' ? projectId : (tables.projects.get(projectId)?.client_id ?? null);
+    const id = grouping === 'project' ? projectId : getProjectClientId(tables, projectId);
     const group = getOrCreate(groups, id, () => ({ id, totals: createTotals() }));
     addTotals(group.totals, total);
   });
@@ -88,7 +87,7 @@ export function listProjectSeries(
 /** Returns the whole-life figures of each fixed-price project in `report`. */
 export function listFixedPriceSummaries(report: Report, source: ReportSource): FixedPriceSummary[] {
   const projects = source.tables.projects
-    .list()
+    .listIncludingTombstones()
     .filter((project) => project.billing === 'fixed' && report.byProject.has(project.id));
   if (projects.length === 0) return [];
 

@@ -45,14 +45,20 @@ export function resolveReportFilter(
   };
 }
 
+/** Time on a deleted project stays with its client, as in `Pricing`. */
+export function getProjectClientId(
+  tables: DocumentTables,
+  projectId: string | null,
+): string | null {
+  return tables.projects.getIncludingTombstone(projectId)?.client_id ?? null;
+}
+
 /** Returns the finished entries in `scope` that overlap `range`, by start. */
 export function listReportEntries(
   tables: DocumentTables,
   range: TimeRange,
   { clientId, projectId, userId }: EntryScope,
 ): FinishedEntry[] {
-  const getClientId = (entry: FinishedEntry) =>
-    tables.projects.get(entry.project_id)?.client_id ?? null;
   return tables.timeEntries
     .listInRange(range)
     .filter(isFinishedEntry)
@@ -60,6 +66,6 @@ export function listReportEntries(
       (entry) =>
         (userId === undefined || entry.user_id === userId) &&
         (projectId === undefined || entry.project_id === projectId) &&
-        (clientId === undefined || getClientId(entry) === clientId),
+        (clientId === undefined || getProjectClientId(tables, entry.project_id) === clientId),
     );
 }

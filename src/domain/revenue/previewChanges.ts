@@ -4,6 +4,7 @@ import type { ChangeContext } from '../changes/changeContext';
 import { listAfterEdits } from '../changes/listAfterEdits';
 import { groupEntriesByClient } from '../clients/clientEntries';
 import { getUnbilledTime } from '../clients/unbilledTime';
+import { excludeTombstone } from '../documents/collections';
 import { getRateId } from '../documents/rate';
 import type { TimeEntry } from '../documents/timeEntry';
 import type { ExactAmount } from '../money/exactAmount';
@@ -25,16 +26,15 @@ function listEdits(changes: readonly Change[], context: ChangeContext): Document
   return result.status === 'ok' ? result.edits : [];
 }
 
-function indexById<T extends { id: string }>(documents: readonly T[]): Map<string, T> {
-  return new Map(documents.map((document) => [document.id, document]));
-}
-
-function getPricingAfter(edits: DocumentEdit[], { workspace, tables }: ChangeContext): Pricing {
-  return {
-    workspace,
-    projects: indexById(listAfterEdits('projects', tables.projects.list(), edits)),
-    rates: indexById(listAfterEdits('rates', tables.rates.list(), edits)),
-  };
+function getPricingAfter(edits: DocumentEdit[], context: ChangeContext): Pricing {
+  const pricing = selectPricing(context);
+  const projects = new Map(pricing.projects);
+  const rates = new Map(pricing.rates);
+  for (const { collection, after } of edits) {
+    if (collection === 'projects') projects.set(after.id, after);
+    if (collection === 'rates') rates.set(after.id, after);
+  }
+  return { ...pricing, projects, rates };
 }
 
 function listAffectedProjectIds(edits: DocumentEdit[], context: ChangeContext): string[] {
@@ -57,7 +57,7 @@ function sumRevenue(entries: TimeEntry[], pricing: Pricing, projectIds: string[]
   const { byProject } = aggregateEntries(entries, pricing, { periods: [ALL_TIME] });
   let revenue = 0n;
   for (const projectId of projectIds) {
-    const project = pricing.projects.get(projectId);
+    const project = excludeTombstone(pricing.projects.get(projectId));
     const totals = byProject.get(projectId)?.total ?? EMPTY_TOTALS;
     if (project) revenue += getProjectFigures(pricing, project, totals).revenue;
   }

@@ -1,13 +1,18 @@
+import type { Client } from '../documents/client';
 import type { Project } from '../documents/project';
-import { getRateId, type Rate, type RateFields } from '../documents/rate';
+import { getRateId, isDeletedWithSubject, type Rate, type RateFields } from '../documents/rate';
 import type { TimeEntry } from '../documents/timeEntry';
 import type { Workspace } from '../documents/workspace';
 import { convertToExactAmount, convertToMinorUnits, type ExactAmount } from '../money/exactAmount';
 import { getRateAt } from './getRateAt';
 
-/** The documents that decide what time is worth. Both maps are by document id, without tombstones. */
+/**
+ * The documents that decide what time is worth, by id. The maps include tombstones, because a
+ * device can delete a project before it receives an entry on it, and that entry keeps its value.
+ */
 export interface Pricing {
   workspace: Pick<Workspace, 'id' | 'currency'>;
+  clients: ReadonlyMap<string, Client>;
   projects: ReadonlyMap<string, Project>;
   rates: ReadonlyMap<string, Rate>;
 }
@@ -21,9 +26,13 @@ export interface ResolvedRate {
 const EMPTY_RATE_FIELDS: RateFields = { hourly_rate: [], fixed_price: null };
 
 /** Returns the rate history and fixed price of `subjectId`, a client, project or user id. */
-export function getRateFields({ workspace, rates }: Pricing, subjectId: string | null): RateFields {
+export function getRateFields(pricing: Pricing, subjectId: string | null): RateFields {
   if (subjectId === null) return EMPTY_RATE_FIELDS;
-  return rates.get(getRateId(workspace.id, subjectId)) ?? EMPTY_RATE_FIELDS;
+  const rate = pricing.rates.get(getRateId(pricing.workspace.id, subjectId));
+  if (!rate) return EMPTY_RATE_FIELDS;
+  if (rate.deleted_at === null) return rate;
+  const subject = pricing.projects.get(subjectId) ?? pricing.clients.get(subjectId);
+  return isDeletedWithSubject(rate, subject) ? rate : EMPTY_RATE_FIELDS;
 }
 
 export function findPricedProject(pricing: Pricing, projectId: string | null): Project | undefined {

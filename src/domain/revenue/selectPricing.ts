@@ -7,5 +7,10 @@ export function selectPricing(state: {
   tables: DocumentTables;
 }): Pricing {
   const { workspace, tables } = state;
-  return { workspace, projects: tables.projects.toMap(), rates: tables.rates.toMap() };
+  return {
+    workspace,
+    clients: tables.clients.toMapIncludingTombstones(),
+    projects: tables.projects.toMapIncludingTombstones(),
+    rates: tables.rates.toMapIncludingTombstones(),
+  };
 }

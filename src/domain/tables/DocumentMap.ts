@@ -2,20 +2,21 @@ import { excludeTombstone } from '../documents/collections';
 import type { SyncFields } from '../documents/fields';
 
 /**
- * Documents by id. The map is mutable, so that an edit costs the same at any size.
- * Documents are immutable, and `list` and `toMap` return the same object until the map changes.
+ * Documents by id. The map is mutable, so that an edit costs the same at any size. Documents are
+ * immutable, and `list` and both `toMap` methods return the same object until the map changes.
  */
 export class DocumentMap<T extends SyncFields> {
   private readonly documents = new Map<string, T>();
   private cachedList: readonly T[] | null = null;
   private cachedMap: ReadonlyMap<string, T> | null = null;
+  private cachedMapIncludingTombstones: ReadonlyMap<string, T> | null = null;
 
   get(id: string | null): T | undefined {
-    return id === null ? undefined : excludeTombstone(this.documents.get(id));
+    return excludeTombstone(this.getIncludingTombstone(id));
   }
 
-  getIncludingTombstone(id: string): T | undefined {
-    return this.documents.get(id);
+  getIncludingTombstone(id: string | null): T | undefined {
+    return id === null ? undefined : this.documents.get(id);
   }
 
   list(): readonly T[] {
@@ -34,6 +35,11 @@ export class DocumentMap<T extends SyncFields> {
     return this.cachedMap;
   }
 
+  toMapIncludingTombstones(): ReadonlyMap<string, T> {
+    this.cachedMapIncludingTombstones ??= new Map(this.documents);
+    return this.cachedMapIncludingTombstones;
+  }
+
   put(document: T): void {
     this.documents.set(document.id, document);
     this.clearCaches();
@@ -47,5 +53,6 @@ export class DocumentMap<T extends SyncFields> {
   private clearCaches(): void {
     this.cachedList = null;
     this.cachedMap = null;
+    this.cachedMapIncludingTombstones = null;
   }
 }
