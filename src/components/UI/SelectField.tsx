@@ -27,14 +27,22 @@ export function SelectField<T extends string>({
   const fieldStyles = useFieldStyles();
   const { palette } = useTheme();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const [pickerKey, setPickerKey] = useState(0);
   const isWheel = Platform.OS === 'ios';
+
+  function handleValueChange(pickedValue: T) {
+    onChange(pickedValue);
+    // Android's view keeps showing a pick that `onChange` refuses, until it is mounted again.
+    if (Platform.OS === 'android') setPickerKey(pickerKey + 1);
+  }
 
   const picker = (
     <Picker
+      key={pickerKey}
       accessibilityLabel={fieldProps.label}
       prompt={fieldProps.label}
       selectedValue={value}
-      onValueChange={(pickedValue) => onChange(pickedValue)}
+      onValueChange={handleValueChange}
       dropdownIconColor={palette.textTertiary}
       itemStyle={styles.wheelItem}
       style={!isWheel && styles.dropdown}
