@@ -166,6 +166,11 @@ module.exports = defineConfig([
             'JSXOpeningElement[name.name=/^(ActivityIndicator|DateTimePicker|Picker|ScrollView|Switch)$/] > JSXAttribute[name.name="aria-label"]',
           message: 'This component does not convert aria-label on a phone; use accessibilityLabel.',
         },
+        {
+          selector:
+            'JSXOpeningElement[name.name="FlashList"]:not(:has(JSXAttribute[name.name="CellRendererComponent"]))',
+          message: "Use RecyclingList: FlashList's own cell throws on a late layout event.",
+        },
       ],
     },
   },

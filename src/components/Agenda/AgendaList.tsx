@@ -1,11 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 
 import type { AgendaDay } from '../../domain/agenda/buildAgenda';
 import type { TimeEntry } from '../../domain/documents/timeEntry';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useTimerActions } from '../../hooks/useTimerActions';
+import { RecyclingList } from '../UI/RecyclingList';
 import { AgendaDayHeading } from './AgendaDayHeading';
 import { AgendaRow } from './AgendaRow';
 import type { EntrySelection } from './useEntrySelection';
@@ -62,7 +63,7 @@ export function AgendaList({ days, query, selection, footer, onEndReached }: Age
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={items}
       keyExtractor={getItemKey}
@@ -71,10 +72,7 @@ export function AgendaList({ days, query, selection, footer, onEndReached }: Age
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      // Otherwise a new timer would be inserted above the visible rows, out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +17,7 @@ import { CARD_LIST_PROPS, cardListStyles } from '../Project/cardListProps';
 import { ListControls } from '../Project/ListControls';
 import { NoMatchesPlaceholder } from '../Project/NoMatchesPlaceholder';
 import { EmptyPlaceholder } from '../UI/EmptyPlaceholder';
+import { RecyclingList } from '../UI/RecyclingList';
 import { ClientCard } from './ClientCard';
 import { useOpenClientEditor } from './useOpenClientEditor';
 
@@ -56,7 +56,7 @@ export function ClientList() {
 
   const matches = queryClients(summaries, query);
   return (
-    <FlashList
+    <RecyclingList
       {...CARD_LIST_PROPS}
       data={matches}
       keyExtractor={(summary) => summary.client.id}

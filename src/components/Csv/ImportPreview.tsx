@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import type { ImportPlan } from '../../domain/csv/planImport';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../UI/Button';
 import { ChoiceChips } from '../UI/ChoiceChips';
+import { RecyclingList } from '../UI/RecyclingList';
 import { ImportFooter } from './ImportFooter';
 import { ImportPreviewRow, type PreviewItem } from './ImportPreviewRow';
 import { ImportSummary } from './ImportSummary';
@@ -29,10 +29,9 @@ export function ImportPreview({ plan, onConfirm, onChooseFile }: ImportPreviewPr
 
   return (
     <>
-      <FlashList<PreviewItem>
+      <RecyclingList<PreviewItem>
         data={plan[section]}
         renderItem={({ item }) => <ImportPreviewRow item={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>

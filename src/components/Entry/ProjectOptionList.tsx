@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ProjectOption } from '../../domain/entries/projectOptions';
 import { ColorDot } from '../UI/ColorDot';
 import { OptionRow } from '../UI/OptionRow';
+import { RecyclingList } from '../UI/RecyclingList';
 
 interface ProjectOptionListProps {
   /** Null stands for "No project". */
@@ -40,12 +40,10 @@ export function ProjectOptionList({
   return (
     <View role="radiogroup" style={isVirtualized && styles.fullHeight}>
       {isVirtualized ? (
-        <FlashList
+        <RecyclingList
           data={options}
           keyExtractor={getOptionKey}
           renderItem={({ item }) => renderOption(item)}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       ) : (
         options.map((option) => <View key={getOptionKey(option)}>{renderOption(option)}</View>)

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +14,7 @@ import { sumTotals } from '../../domain/revenue/totals';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectIsAdmin } from '../../store/selectors';
 import { EmptyPlaceholder } from '../UI/EmptyPlaceholder';
+import { RecyclingList } from '../UI/RecyclingList';
 import { CARD_LIST_PROPS, cardListStyles } from './cardListProps';
 import { ListControls } from './ListControls';
 import { NoMatchesPlaceholder } from './NoMatchesPlaceholder';
@@ -68,7 +68,7 @@ export function ProjectList() {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       {...CARD_LIST_PROPS}
       data={groups.flatMap((group): Row[] => [group, ...group.summaries])}
       keyExtractor={getRowKey}

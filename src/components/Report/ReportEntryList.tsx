@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +18,7 @@ import { SPACING } from '../../theme/tokens';
 import { EntryRow } from '../Entry/EntryRow';
 import { useTotalsText } from '../Project/totalsText';
 import { EmptyPlaceholder } from '../UI/EmptyPlaceholder';
+import { RecyclingList } from '../UI/RecyclingList';
 import { Typography } from '../UI/Typography';
 import { getFilterLabel, selectHasMemberFilter } from './filterOptions';
 import { formatDateRange } from './reportFormats';
@@ -45,7 +45,7 @@ export function ReportEntryList({ title, filter }: ReportEntryListProps) {
     useCallback((state) => buildList(state, filter), [filter]),
   );
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       keyExtractor={(item) => ('id' in item ? item.id : `${item.isoDate}/${item.userId}`)}
       getItemType={(item) => ('id' in item ? 'entry' : 'heading')}

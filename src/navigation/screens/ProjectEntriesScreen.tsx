@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +6,7 @@ import { ProjectEntryRow } from '../../components/Project/ProjectEntryRow';
 import { useProjectEntries } from '../../components/Project/useProjectEntries';
 import { useVisibleProject } from '../../components/Project/useVisibleProject';
 import { EmptyPlaceholder } from '../../components/UI/EmptyPlaceholder';
+import { RecyclingList } from '../../components/UI/RecyclingList';
 import { SPACING } from '../../theme/tokens';
 import type { RootScreenProps } from '../../types/routes';
 
@@ -19,7 +19,7 @@ export function ProjectEntriesScreen({ route }: RootScreenProps<'ProjectEntries'
 
   return (
     <HistoryGate>
-      <FlashList
+      <RecyclingList
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <ProjectEntryRow entry={item} />}

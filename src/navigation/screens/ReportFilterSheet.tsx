@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { listFilterOptions, type FilterOption } from '../../components/Report/fi
 import { ColorDot } from '../../components/UI/ColorDot';
 import { EmptyPlaceholder } from '../../components/UI/EmptyPlaceholder';
 import { OptionRow } from '../../components/UI/OptionRow';
+import { RecyclingList } from '../../components/UI/RecyclingList';
 import { SearchField } from '../../components/UI/SearchField';
 import { Sheet } from '../../components/UI/Sheet';
 import { matchesSearch } from '../../domain/projects/listQuery';
@@ -52,11 +52,9 @@ export function ReportFilterSheet({ route }: RootScreenProps<'ReportFilter'>) {
       {hasSearch ? (
         <>
           <SearchField label={t('reportFilter.search')} value={query} onChangeText={setQuery} />
-          <FlashList
+          <RecyclingList
             data={options.filter(matchesQuery)}
             renderItem={({ item }) => renderOption(item)}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={
               <EmptyPlaceholder icon="search-outline" title={t('reportFilter.noMatches')} />
             }

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { RewriteBatchCard } from '../../components/Rewrite/RewriteBatchCard';
 import { RewriteBatchProgress } from '../../components/Rewrite/RewriteBatchProgress';
 import { useRewriteBatch } from '../../components/Rewrite/useRewriteBatch';
 import { Button } from '../../components/UI/Button';
+import { RecyclingList } from '../../components/UI/RecyclingList';
 import { Sheet } from '../../components/UI/Sheet';
 import { Typography } from '../../components/UI/Typography';
 import { usePrompt, usePromptReply } from '../../hooks/usePrompt';
@@ -56,7 +56,7 @@ export function RewriteAllSheet({ route, navigation }: RootScreenProps<'RewriteA
         onCancel={cancelRequests}
         onRetry={startRequests}
       />
-      <FlashList
+      <RecyclingList
         data={items}
         keyExtractor={(item) => item.entryId}
         renderItem={({ item }) => (
