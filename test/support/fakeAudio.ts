@@ -1,3 +1,4 @@
+import type { AudioMode } from 'expo-audio';
 import { useEffect } from 'react';
 
 // Replaces expo-audio, whose native module is required at import.
@@ -8,6 +9,7 @@ const DEFAULT_STATE = {
   isRecording: false,
   isReleased: false,
   isSessionActive: false,
+  audioMode: null as Partial<AudioMode> | null,
 };
 
 export const fakeMicrophone = { ...DEFAULT_STATE };
@@ -24,6 +26,10 @@ const recorder = {
   get uri() {
     assertNotReleased();
     return 'file:///cache/recording.m4a';
+  },
+  get isRecording() {
+    assertNotReleased();
+    return fakeMicrophone.isRecording;
   },
   async prepareToRecordAsync() {},
   record() {
@@ -51,7 +57,9 @@ export const fakeAudioModule = {
   RecordingPresets: { HIGH_QUALITY: {} },
   useAudioRecorder,
   requestRecordingPermissionsAsync: async () => ({ granted: fakeMicrophone.isGranted }),
-  async setAudioModeAsync() {},
+  async setAudioModeAsync(audioMode: Partial<AudioMode>) {
+    fakeMicrophone.audioMode = audioMode;
+  },
   async setIsAudioActiveAsync(isActive: boolean) {
     fakeMicrophone.isSessionActive = isActive;
   },

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { parseTime } from '../../../test/support/documents';
 import { fakeMicrophone, resetFakeMicrophone } from '../../../test/support/fakeAudio';
@@ -82,6 +82,27 @@ test('leaving the app discards the recording', async () => {
 
   expect(fakeMicrophone.isRecording).toBe(false);
   expect(transcribeAudio).not.toHaveBeenCalled();
+});
+
+test('a recording that the system pauses is reported and not sent', async () => {
+  const { transcribeAudio } = await startRecording();
+
+  fakeMicrophone.isRecording = false;
+  await advanceTime(100);
+
+  expect(screen.getByText(/^The recording was interrupted/)).toBeOnTheScreen();
+  expect(transcribeAudio).not.toHaveBeenCalled();
+});
+
+test("recording pauses other apps' audio on iOS and sets no audio mode on Android", async () => {
+  await startRecording();
+
+  expect(fakeMicrophone.audioMode).toEqual(
+    Platform.select({
+      ios: { allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' },
+      android: null,
+    }),
+  );
 });
 
 test('a recording ends after 60 seconds and names the limit', async () => {

@@ -8,6 +8,7 @@ import {
   type RecordingOptions,
 } from 'expo-audio';
 import { useCallback } from 'react';
+import { Platform } from 'react-native';
 
 import type { AudioClip } from '../../domain/callables/voice';
 import { MS_PER_MINUTE } from '../../domain/time/units';
@@ -48,12 +49,16 @@ async function sampleLevels(recorder: AudioRecorder, { signal, onSample }: Recor
   const start = Date.now();
   let hasSound = false;
   while (!signal.aborted && Date.now() - start < MAX_RECORDING_DURATION_MS) {
+    // A call, an alarm or Siri pauses the recorder without an event or a move to the background.
+    if (!recorder.isRecording) return 'interrupted';
     const level = getLevel(recorder);
     hasSound ||= level > 0;
     onSample(level, Date.now() - start);
     await new Promise((resolve) => setTimeout(resolve, SAMPLE_INTERVAL_MS));
   }
-  return { hasSound, isTruncated: !signal.aborted };
+  // A speech model can invent text for silence.
+  if (!hasSound) return 'silent';
+  return signal.aborted ? 'finished' : 'truncated';
 }
 
 async function captureClip(
@@ -65,14 +70,33 @@ async function captureClip(
   let uri = recorder.uri;
   try {
     recorder.record();
-    const { hasSound, isTruncated } = await sampleLevels(recorder, controls);
+    const outcome = await sampleLevels(recorder, controls);
     await recorder.stop();
     uri ||= recorder.uri;
-    // A speech model can invent text for silence.
-    if (!hasSound || !uri) return { status: 'silent' };
+    if (outcome === 'interrupted' || outcome === 'silent') return { status: outcome };
+    if (!uri) return { status: 'unavailable' };
+    const isTruncated = outcome === 'truncated';
     return { status: 'recorded', audio: await readRecordingFile(uri), isTruncated };
   } finally {
     if (uri) deleteRecordingFile(uri);
+  }
+}
+
+/** Runs `capture` in an iOS recording session, which pauses other apps' audio until it ends. */
+async function runInAudioSession(capture: () => Promise<RecordingResult>) {
+  try {
+    await setAudioModeAsync({
+      allowsRecording: true,
+      playsInSilentMode: true,
+      interruptionMode: 'doNotMix',
+    });
+    await setIsAudioActiveAsync(true);
+    return await capture();
+  } finally {
+    await Promise.allSettled([
+      setIsAudioActiveAsync(false),
+      setAudioModeAsync({ allowsRecording: false }),
+    ]);
   }
 }
 
@@ -83,16 +107,9 @@ async function recordClip(
   const { granted } = await requestRecordingPermissionsAsync();
   if (!granted) return { status: 'denied' };
   if (controls.signal.aborted) return { status: 'silent' };
-  try {
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-    await setIsAudioActiveAsync(true);
-    return await captureClip(recorder, controls);
-  } finally {
-    await Promise.allSettled([
-      setAudioModeAsync({ allowsRecording: false }),
-      setIsAudioActiveAsync(false),
-    ]);
-  }
+  const capture = () => captureClip(recorder, controls);
+  // Android's recorder needs no audio mode, and setting one turns the speakerphone on.
+  return Platform.OS === 'ios' ? runInAudioSession(capture) : capture();
 }
 
 /**
