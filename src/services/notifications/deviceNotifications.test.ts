@@ -11,9 +11,12 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
 }));
 
-const REMINDER = { title: 'Still working?', body: 'Your timer is running.', dueAt: 1000 };
+const REMINDER = { title: 'Still working?', body: 'Your timer is running.', dueAt: 60_000 };
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers({ now: 0 });
+});
 
 test('replaceAll schedules a notification at dueAt', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
@@ -22,7 +25,7 @@ test('replaceAll schedules a notification at dueAt', async () => {
 
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     content: { title: 'Still working?', body: 'Your timer is running.' },
-    trigger: { type: 'date', date: 1000, channelId: 'timer' },
+    trigger: { type: 'date', date: 60_000, channelId: 'timer' },
   });
 });
 
@@ -30,6 +33,14 @@ test('replaceAll schedules nothing after permission is revoked', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
 
   await createDeviceNotifications().replaceAll([REMINDER]);
+
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('replaceAll skips a notification that is due within the current second', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+
+  await createDeviceNotifications().replaceAll([{ ...REMINDER, dueAt: 900 }]);
 
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });

@@ -7,6 +7,9 @@ import type { NotificationScheduler, ScheduledNotification } from './notificatio
 
 const CHANNEL_ID = 'timer';
 
+/** iOS rounds a trigger date down to the second, and rejects it unless that is in the future. */
+const MIN_LEAD_TIME_MS = 2000;
+
 async function hasPermission(): Promise<boolean> {
   return (await Notifications.getPermissionsAsync()).granted;
 }
@@ -28,6 +31,7 @@ async function replaceAll(notifications: readonly ScheduledNotification[]): Prom
   // The user can revoke permission at any time, and iOS may then reject a request.
   if (!(await hasPermission())) return;
   for (const { title, body, dueAt } of notifications) {
+    if (dueAt - Date.now() < MIN_LEAD_TIME_MS) continue;
     await Notifications.scheduleNotificationAsync({
       content: { title, body },
       trigger: {
