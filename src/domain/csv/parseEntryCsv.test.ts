@@ -202,6 +202,10 @@ describe('invalid input', () => {
     expect(parseEntryCsv(text)).toMatchObject({ status: 'error', reason });
   });
 
+  test('decodeCsvFile refuses more than 50 MB', () => {
+    expect(decodeCsvFile(new Uint8Array(52_428_801))).toHaveProperty('reason', 'fileTooLarge');
+  });
+
   test.each(['latin1', 'utf16le'])('decodeCsvFile refuses %s bytes', (encoding) => {
     expect(decodeCsvFile(Buffer.from('Müller', encoding))).toEqual({
       status: 'error',

@@ -97,3 +97,11 @@ test('a file over 50 MB is refused with the limit', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/over 50 MB/);
 });
+
+test('the picked file is not copied to the cache', async () => {
+  await chooseFile('Date,Hours');
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ copyToCacheDirectory: false }),
+  );
+});

@@ -16,7 +16,13 @@ const CSV_MIME_TYPES = [
 /** Lets the user choose a file, and reads it as text. Resolves to null when they cancel. */
 export async function pickCsvFile(): Promise<{ status: 'ok'; text: string } | CsvFailure | null> {
   try {
-    const { assets } = await getDocumentAsync({ type: CSV_MIME_TYPES, base64: false });
+    const { assets } = await getDocumentAsync({
+      type: CSV_MIME_TYPES,
+      base64: false,
+      // The picked file is readable as it is. A copy is made on the main thread whatever its size,
+      // stays in the cache, and on Android is outside the directories that Expo Go may read.
+      copyToCacheDirectory: false,
+    });
     const asset = assets?.[0];
     if (!asset) return null;
     if ((asset.size ?? 0) > MAX_CSV_FILE_BYTES) return { status: 'error', reason: 'fileTooLarge' };
