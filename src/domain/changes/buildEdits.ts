@@ -32,7 +32,7 @@ function createBlankDocument(change: Change, context: ChangeContext): SyncFields
 function getAssignedFields(change: Change, now: number): object {
   switch (change.type) {
     case 'create':
-      return { ...pickEditableFields(change.collection, change.fields), deleted_at: null };
+      return { deleted_at: null, ...pickEditableFields(change.collection, change.fields) };
     case 'update': {
       const fields = pickEditableFields(change.collection, change.fields);
       return change.collection === 'timeEntries' && change.fields.start !== undefined
@@ -77,13 +77,12 @@ export function buildEdits(
     const base = current ?? createBlankDocument(change, context);
     const updatedAt =
       change.type === 'stop' ? base.updated_at : Math.max(context.now, base.updated_at + 1);
-    const after = {
-      ...base,
-      ...getAssignedFields(change, context.now),
+    // With spreads, V8 takes several times as long to add the fields of a new document.
+    const after = Object.assign({}, base, getAssignedFields(change, context.now), {
       updated_at: updatedAt,
       synced_at: null,
       sync_error: null,
-    };
+    });
     drafts.set(path, { collection: change.collection, before, after });
   }
 

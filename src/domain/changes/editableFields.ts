@@ -6,7 +6,11 @@ export function pickEditableFields(
   document: object,
 ): Record<string, unknown> {
   const { shape } = FIELD_SCHEMAS[collection];
-  return Object.fromEntries(Object.entries(document).filter(([name]) => name in shape));
+  const fields: Record<string, unknown> = {};
+  for (const name in document) {
+    if (name in shape) fields[name] = document[name as keyof typeof document];
+  }
+  return fields;
 }
 
 function isSameValue(first: unknown, second: unknown): boolean {
