@@ -22,13 +22,12 @@ export class TimedDocumentTable<T extends TimedDocument> extends DocumentTable<T
     const matches = this.running.list().filter((document) => document.start < range.end);
     const firstWeekIndex = getUtcWeekIndex(range.start - this.maxDurationMs);
     const lastWeekIndex = getUtcWeekIndex(range.end);
-    this.finishedByWeek.forEach((week, weekIndex) => {
-      if (weekIndex < firstWeekIndex || weekIndex > lastWeekIndex) return;
-      for (const document of week.list()) {
+    for (const weekIndex of this.listWeekIndexes(firstWeekIndex, lastWeekIndex)) {
+      for (const document of this.finishedByWeek.get(weekIndex)?.list() ?? []) {
         if (document.start < range.end && (document.end ?? Infinity) > range.start)
           matches.push(document);
       }
-    });
+    }
     return matches.sort(compareByStart);
   }
 
@@ -61,6 +60,19 @@ export class TimedDocumentTable<T extends TimedDocument> extends DocumentTable<T
   override remove(id: string): void {
     this.removeFromIndex(id);
     super.remove(id);
+  }
+
+  /**
+   * Returns the weeks to read from `firstIndex` to `lastIndex`, inclusive. It enumerates the span or
+   * the stored weeks, whichever are fewer, since the span can be one day or unbounded.
+   */
+  private listWeekIndexes(firstIndex: number, lastIndex: number): number[] {
+    const weekCount = lastIndex - firstIndex + 1;
+    return weekCount < this.finishedByWeek.size
+      ? Array.from({ length: weekCount }, (_, offset) => firstIndex + offset)
+      : [...this.finishedByWeek.keys()].filter(
+          (index) => index >= firstIndex && index <= lastIndex,
+        );
   }
 
   private removeFromIndex(id: string): void {
