@@ -3,9 +3,10 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
 
 /** Formats `timestamp` as ISO 8601 with an offset, and with milliseconds only where it has some. */
 export function formatTimestampCell(timestamp: number, utcOffsetMinutes: number): string {
+  const omittedSuffix = timestamp % MS_PER_SECOND === 0 ? '.000Z' : 'Z';
   const wallClock = new Date(timestamp + utcOffsetMinutes * MS_PER_MINUTE)
     .toISOString()
-    .replace(/(\.000)?Z$/, '');
+    .slice(0, -omittedSuffix.length);
   const sign = utcOffsetMinutes < 0 ? '-' : '+';
   const minutes = Math.abs(utcOffsetMinutes);
   return `${wallClock}${sign}${padTwoDigits(minutes / 60)}:${padTwoDigits(minutes % 60)}`;

@@ -33,6 +33,8 @@ const ENTRY_HEADERS = [
 const SECONDS_HEADERS = ['Duration (seconds)', 'Break (seconds)'];
 const MONEY_HEADERS = ['Hourly rate', 'Amount', 'Currency'];
 const LINE_ENDING = '\r\n';
+/** Some spreadsheets split at any of these, whichever one the file uses. */
+const DELIMITER_PATTERN = /[,;\t]/;
 
 interface ExportOptions extends EntryScope {
   range: TimeRange;
@@ -72,8 +74,7 @@ function serializeRows(rows: string[][], delimiter: string): string {
     delimiter,
     newline: LINE_ENDING,
     escapeFormulae: FORMULA_PATTERN,
-    // Some spreadsheets split at any of these, whichever one the file uses.
-    quotes: (cell: string) => /[,;\t]/.test(cell),
+    quotes: (cell: string) => DELIMITER_PATTERN.test(cell),
   });
   // Unlike concatenation, join copies the text, which releases the many small strings behind it.
   return [text, LINE_ENDING].join('');
@@ -101,6 +102,14 @@ export function* exportEntryCsv(
   );
   const localizeNumber = (cell: string) => (hasDecimalComma ? cell.replace('.', ',') : cell);
 
+  function listMoneyCells(entry: FinishedEntry, durationMs: number): string[] {
+    return [
+      localizeNumber(formatRateCell(entry, pricing)),
+      localizeNumber(formatAmount(entry, durationMs)),
+      source.workspace.currency,
+    ];
+  }
+
   function buildRow(entry: FinishedEntry): string[] {
     const segment = {
       start: Math.max(entry.start, range.start),
@@ -108,13 +117,9 @@ export function* exportEntryCsv(
     };
     const durationMs = segment.end - segment.start;
     const seconds = localizeNumber(String(durationMs / MS_PER_SECOND));
-    const cells = [
-      ...listEntryCells(entry, segment, source),
-      ...(entry.is_break ? ['0', seconds] : [seconds, '0']),
-    ];
-    if (!hasMoney) return cells;
-    const moneyCells = [formatRateCell(entry, pricing), formatAmount(entry, durationMs)];
-    return [...cells, ...moneyCells.map(localizeNumber), source.workspace.currency];
+    const secondsCells = entry.is_break ? ['0', seconds] : [seconds, '0'];
+    const moneyCells = hasMoney ? listMoneyCells(entry, durationMs) : [];
+    return listEntryCells(entry, segment, source).concat(secondsCells, moneyCells);
   }
 
   const headers = [...ENTRY_HEADERS, ...SECONDS_HEADERS, ...(hasMoney ? MONEY_HEADERS : [])];
