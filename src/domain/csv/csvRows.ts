@@ -17,8 +17,8 @@ export interface EntryCsvRow extends TimeRange {
   /** Null when the file does not say. */
   isBillable: boolean | null;
   isBreak: boolean;
-  /** In major units. Null when the row states none. */
-  hourlyRate: number | null;
+  /** Not parsed here, because an unreadable rate must not cost the row its time. */
+  hourlyRateText: string;
   currency: string;
   /** Null when the times are in the device's zone. */
   utcOffsetMinutes: number | null;

@@ -226,6 +226,41 @@ describe('rates', () => {
     expect(tables.rates.list()).toMatchObject([{ hourly_rate: SINGLE_RATE }]);
   });
 
+  function buildRatedCsv(rateCells, currency = 'EUR') {
+    const rows = rateCells.map(
+      (cell, index) => `Website,2026-01-0${index + 1},09:00,10:00,"${cell}",${currency}`,
+    );
+    return ['Project,Date,Start,End,Hourly rate,Currency', ...rows].join('\n');
+  }
+
+  test.each([
+    ['1,250.00', 'EUR', 1250],
+    ['1.250,00', 'EUR', 1250],
+    ['1 250', 'EUR', 1250],
+    ['82,50 €', 'EUR', 82.5],
+    ['12.255', 'KWD', 12.255],
+  ])('importing reads the rate "%s" in %s as %d', async (cell, currency, amount) => {
+    const { store, tables } = await createTestStore({ workspace: { currency } });
+
+    importCsvText(store, buildRatedCsv([cell], currency));
+
+    expect(tables.rates.list()).toMatchObject([
+      { hourly_rate: [{ effective_from: null, amount }] },
+    ]);
+  });
+
+  test.each(['1,250', '1.250', '#VALUE!', '-80'])(
+    'planImport keeps the time and sets no rate when one rate cell is "%s"',
+    async (cell) => {
+      const { store } = await createTestStore();
+
+      const plan = planCsvImport(store, buildRatedCsv(['80', cell]));
+
+      expect(plan.rows).toHaveLength(2);
+      expect(plan.ratedProjectCount).toBe(0);
+    },
+  );
+
   test('planImport gives no rate to a project that was exported without one', async () => {
     const text = await exportRatedWork([]);
     const { store } = await createTestStore();

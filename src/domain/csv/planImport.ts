@@ -55,9 +55,12 @@ function buildRateChanges(
   context: ImportContext,
 ): Change[] {
   const pricing = selectPricing(context);
+  const { currency } = context.workspace;
   return [...rowsByProject]
-    .filter(([, rows]) => rows.every((row) => row.currency === context.workspace.currency))
-    .flatMap(([id, rows]) => buildRateUpdate(pricing, id, { hourly_rate: inferRateHistory(rows) }));
+    .filter(([, rows]) => rows.every((row) => row.currency === currency))
+    .flatMap(([id, rows]) =>
+      buildRateUpdate(pricing, id, { hourly_rate: inferRateHistory(rows, currency) }),
+    );
 }
 
 /** Works out what importing `parsed` as the user's own entries would add. Writes nothing. */

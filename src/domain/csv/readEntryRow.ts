@@ -1,5 +1,4 @@
 import {
-  MAX_AMOUNT,
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
   MAX_TODO_TITLE_LENGTH,
@@ -14,17 +13,10 @@ import { readRowTimes } from './readRowTimes';
 
 const TRUE_PATTERN = /^(?:yes|y|true|1|billable)$/i;
 const FALSE_PATTERN = /^(?:no|n|false|0|non-billable)$/i;
-const RATE_PATTERN = /^\d+(?:[.,]\d+)?$/;
 
 function parseFlag(cell: string): boolean | null {
   if (TRUE_PATTERN.test(cell)) return true;
   return FALSE_PATTERN.test(cell) ? false : null;
-}
-
-/** An export writes a rate without grouping, and with a decimal point or comma. */
-function parseRate(cell: string): number | null {
-  const amount = Number(cell.replace(',', '.'));
-  return RATE_PATTERN.test(cell) && amount <= MAX_AMOUNT ? amount : null;
 }
 
 /** Only Daystint writes the break column; padding in the header means another program saved it. */
@@ -90,7 +82,7 @@ export function readEntryRow(
     person: readPerson(record, layout),
     isBillable: parseFlag(billableText),
     isBreak: parseFlag(breakText) ?? false,
-    hourlyRate: parseRate(readText('hourlyRate')),
+    hourlyRateText: readText('hourlyRate'),
     currency: readText('currency').toUpperCase(),
     ...times,
   };
