@@ -3,6 +3,7 @@ import { sortWeekNewestFirst } from '../entries/recentEntries';
 import { normalizeSearchText } from '../search/normalizeSearchText';
 import { parseSearchTerms } from '../search/searchTerms';
 import type { DocumentTables } from '../tables/documentTables';
+import { compareByStart } from '../tables/TimedDocumentTable';
 
 type EntryFilter = (entries: readonly TimeEntry[]) => TimeEntry[];
 
@@ -40,14 +41,15 @@ export function createEntryFilter(
 
   const projectLabels = getNormalizedProjectLabels(tables);
   return (week) => {
-    const entries = sortWeekNewestFirst(week);
-    const descriptions = getNormalizedDescriptions(entries);
-    return entries.filter((entry, index) => {
+    const descriptions = getNormalizedDescriptions(week);
+    const matches = week.filter((entry, index) => {
       const projectLabel = projectLabels.get(entry.project_id) ?? '';
       return (
         entry.user_id === userId &&
         terms.every((term) => descriptions[index]?.includes(term) || projectLabel.includes(term))
       );
     });
+    // Sorted last, because a search can read every week and match few entries.
+    return matches.sort(compareByStart).reverse();
   };
 }
