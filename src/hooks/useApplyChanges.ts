@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Change } from '../domain/changes/change';
+import { translator } from '../locales/translator';
 import { getValidationMessage } from '../locales/validationMessages';
 import { useAppStoreApi } from './useAppStore';
 import { useRequireFeature } from './useFeature';
@@ -20,7 +20,6 @@ export function useApplyChanges(): (
   changes: readonly Change[],
   options?: ApplyOptions,
 ) => Promise<boolean> {
-  const { t } = useTranslation();
   const store = useAppStoreApi();
   const showToast = useToast();
   const requireFeature = useRequireFeature();
@@ -35,7 +34,7 @@ export function useApplyChanges(): (
         case 'applied':
           if (options?.undoMessage && result.inverse.length > 0) {
             const action = {
-              label: t('common.undo'),
+              label: translator.t('common.undo'),
               onPress: () => void applyChanges(result.inverse),
             };
             showToast({ message: options.undoMessage, action });
@@ -44,13 +43,13 @@ export function useApplyChanges(): (
         case 'planRequired':
           return (await requireFeature(result.feature)) && applyChanges(changes, options);
         case 'forbidden':
-          showToast({ message: t('common.forbidden'), isWarning: true });
+          showToast({ message: translator.t('common.forbidden'), isWarning: true });
           return false;
         case 'invalid':
           showToast({ message: getValidationMessage(result.reason), isWarning: true });
           return false;
       }
     },
-    [store, showToast, requireFeature, t],
+    [store, showToast, requireFeature],
   );
 }

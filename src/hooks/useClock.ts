@@ -26,14 +26,16 @@ function subscribeToTicks(intervalMs: number, listener: () => void): () => void 
 
 /**
  * Evaluates `select` with the current time every `intervalMs`, and renders only when its result
- * changes. The result must be coarser than the clock, such as a formatted total.
+ * changes. The result must be coarser than the clock, such as a formatted total. A null
+ * `intervalMs` starts no timer, for a result that does not depend on the time.
  */
 export function useClockValue<T extends string | number | boolean | null>(
-  intervalMs: number,
+  intervalMs: number | null,
   select: (now: number) => T,
 ): T {
   const subscribe = useCallback(
-    (listener: () => void) => subscribeToTicks(intervalMs, listener),
+    (listener: () => void) =>
+      intervalMs === null ? () => {} : subscribeToTicks(intervalMs, listener),
     [intervalMs],
   );
   return useSyncExternalStore(subscribe, () => select(Date.now()));

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { canUseProject } from '../domain/changes/checkPermissions';
 import { MAX_ENTRY_DURATION_MS } from '../domain/documents/limits';
@@ -40,7 +39,6 @@ function getStopMessage(start: number, end: number): string {
 }
 
 export function useTimerActions(): TimerActions {
-  const { t } = useTranslation();
   const { createId } = useServices();
   const store = useAppStoreApi();
   const applyChanges = useApplyChanges();
@@ -59,7 +57,10 @@ export function useTimerActions(): TimerActions {
       }
 
       if (!(await applyChanges([buildStopChange(entry, end)]))) return false;
-      const action = { label: t('timer.continue'), onPress: () => void continueEntry(entry) };
+      const action = {
+        label: translator.t('timer.continue'),
+        onPress: () => void continueEntry(entry),
+      };
       showToast({
         message: getStopMessage(entry.start, end),
         action: canContinue ? action : undefined,
@@ -82,7 +83,7 @@ export function useTimerActions(): TimerActions {
       const project = tables.projects.get(fields.project_id);
       if (fields.project_id === null || (project && canUseProject(member, project)))
         return startTimer(fields);
-      showToast({ message: t('timer.projectUnavailable'), isWarning: true });
+      showToast({ message: translator.t('timer.projectUnavailable'), isWarning: true });
       return startTimer({ ...fields, project_id: null, task_id: null });
     }
 
@@ -93,5 +94,5 @@ export function useTimerActions(): TimerActions {
       restartTimer: async (entry, end) =>
         (await stopRunningEntry(end, false)) && continueEntry(entry),
     };
-  }, [t, createId, store, applyChanges, openPrompt, showToast]);
+  }, [createId, store, applyChanges, openPrompt, showToast]);
 }

@@ -5,7 +5,7 @@ import type { AgendaDay } from '../../domain/agenda/buildAgenda';
 import { sumSegments } from '../../domain/entries/segments';
 import { addDays } from '../../domain/time/days';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/time/units';
+import { MS_PER_SECOND } from '../../domain/time/units';
 import { useClockValue, useToday } from '../../hooks/useClock';
 import { formatDate } from '../../locales/dateFormats';
 import { translator } from '../../locales/translator';
@@ -34,7 +34,7 @@ export function AgendaDayHeading({ day, selection }: AgendaDayHeadingProps) {
   const { entries, range } = day;
   const { selectedIds, toggleEntries } = selection;
   const dayName = formatDayName(day.isoDate, useToday());
-  const tickMs = entries.some((entry) => entry.end === null) ? MS_PER_SECOND : MS_PER_MINUTE;
+  const tickMs = entries.some((entry) => entry.end === null) ? MS_PER_SECOND : null;
   const total = useClockValue(tickMs, (now) =>
     formatHoursMinutes(sumSegments(entries, range, now).workMs),
   );

@@ -36,6 +36,8 @@ export const AgendaRow = memo(function AgendaRow({
   const deleteEntries = useDeleteEntries();
   const offsetX = useSharedValue(0);
   const isSelecting = isSelected !== undefined;
+  const isRunning = entry.end === null;
+  const name = entry.description.trim() || t('agenda.unnamedEntry');
 
   const handleOpen = () => navigation.navigate('EntryEditor', { entryId: entry.id });
   const handleToggle = () => onToggle([entry.id]);
@@ -67,7 +69,11 @@ export const AgendaRow = memo(function AgendaRow({
           leading={isSelecting && <SelectionIcon isSelected={isSelected} />}
           trailing={
             !isSelecting && (
-              <TimerControl entry={entry} onPress={() => runUnlessSwiping(handleTimer)} />
+              <StartStopButton
+                label={isRunning ? t('timer.stop') : t('agenda.continueEntry', { name })}
+                isRunning={isRunning}
+                onPress={() => runUnlessSwiping(handleTimer)}
+              />
             )
           }
           accessibilityActions={[
@@ -82,19 +88,6 @@ export const AgendaRow = memo(function AgendaRow({
     </SwipeToDelete>
   );
 });
-
-function TimerControl({ entry, onPress }: { entry: TimeEntry; onPress: () => void }) {
-  const { t } = useTranslation();
-  const isRunning = entry.end === null;
-  const name = entry.description.trim() || t('agenda.unnamedEntry');
-  return (
-    <StartStopButton
-      label={isRunning ? t('timer.stop') : t('agenda.continueEntry', { name })}
-      isRunning={isRunning}
-      onPress={onPress}
-    />
-  );
-}
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg },

@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -37,9 +37,10 @@ export function SwipeToDelete({
   onDelete,
   children,
 }: SwipeToDeleteProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  // Few rows are ever swiped, so the label mounts with the first swipe.
+  const [hasSwiped, setHasSwiped] = useState(false);
 
   // The list reuses this view for other entries, even during a swipe if sync removes the swiped one.
   const swipedEntryId = useSharedValue(entryId);
@@ -56,7 +57,10 @@ export function SwipeToDelete({
     .enabled(isEnabled)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => swipedEntryId.set(entryId))
+    .onStart(() => {
+      swipedEntryId.set(entryId);
+      scheduleOnRN(setHasSwiped, true);
+    })
     .onUpdate((event) => offsetX.set(Math.min(event.translationX, 0)))
     .onEnd((event, isReleased) => {
       const shouldDelete =
@@ -69,9 +73,6 @@ export function SwipeToDelete({
     });
 
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  const labelStyle = useAnimatedStyle(() => ({
-    opacity: offsetX.get() <= -DELETE_DISTANCE ? 1 : DISABLED_OPACITY,
-  }));
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
@@ -79,16 +80,27 @@ export function SwipeToDelete({
         <Animated.View style={rowStyle}>
           {children}
           <View aria-hidden style={styles.action}>
-            <Animated.View style={[styles.label, labelStyle]}>
-              <Icon name="trash-outline" size={20} color="dangerText" />
-              <Typography weight="medium" color="dangerText">
-                {t('common.delete')}
-              </Typography>
-            </Animated.View>
+            {hasSwiped && <DeleteLabel offsetX={offsetX} />}
           </View>
         </Animated.View>
       </View>
     </GestureDetector>
+  );
+}
+
+function DeleteLabel({ offsetX }: Pick<SwipeToDeleteProps, 'offsetX'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const labelStyle = useAnimatedStyle(() => ({
+    opacity: offsetX.get() <= -DELETE_DISTANCE ? 1 : DISABLED_OPACITY,
+  }));
+  return (
+    <Animated.View style={[styles.label, labelStyle]}>
+      <Icon name="trash-outline" size={20} color="dangerText" />
+      <Typography weight="medium" color="dangerText">
+        {t('common.delete')}
+      </Typography>
+    </Animated.View>
   );
 }
 

@@ -29,10 +29,10 @@ export function useAgenda(query: string) {
     ),
   );
 
-  function showOlderDays() {
+  const showOlderDays = useCallback(() => {
     // Doubling keeps the total cost of scrolling through all history linear.
     if (hasOlderDays) setPage({ query, minEntryCount: minEntryCount * 2 });
-  }
+  }, [hasOlderDays, query, minEntryCount]);
 
   return { days: loadedDays, isHistoryLoaded, showOlderDays };
 }

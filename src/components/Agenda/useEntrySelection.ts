@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 export interface EntrySelection {
@@ -36,10 +36,13 @@ export function useEntrySelection(): EntrySelection {
     });
   }, []);
 
-  return {
-    selectedIds,
-    startSelection: () => setSelectedIds(new Set()),
-    endSelection: () => setSelectedIds(null),
-    toggleEntries,
-  };
+  return useMemo(
+    () => ({
+      selectedIds,
+      startSelection: () => setSelectedIds(new Set()),
+      endSelection: () => setSelectedIds(null),
+      toggleEntries,
+    }),
+    [selectedIds, toggleEntries],
+  );
 }

@@ -6,11 +6,12 @@ import type { TimeEntry } from '../../domain/documents/timeEntry';
 import { getSegment } from '../../domain/entries/segments';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import type { TimeRange } from '../../domain/time/ranges';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/time/units';
+import { MS_PER_SECOND } from '../../domain/time/units';
 import { useClockValue } from '../../hooks/useClock';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatDate } from '../../locales/dateFormats';
 import { joinDetails } from '../../locales/joinDetails';
+import { translator } from '../../locales/translator';
 import type { Tone } from '../../theme/palettes';
 import { getProjectShades } from '../../theme/projectColors';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -50,8 +51,8 @@ export function EntryRow({
   const { scheme } = useTheme();
   const navigation = useRootNavigation();
   const { project, label: projectLabel } = useProjectLabel(entry.project_id);
-  const tags = useEntryTags(entry);
-  const duration = useClockValue(entry.end === null ? MS_PER_SECOND : MS_PER_MINUTE, (now) => {
+  const tags = listEntryTags(entry, useOverlappingEntry(entry) !== undefined);
+  const duration = useClockValue(entry.end === null ? MS_PER_SECOND : null, (now) => {
     const segment = getSegment(entry, dayRange ?? UNBOUNDED_RANGE, now);
     return formatHoursMinutes(segment ? segment.end - segment.start : 0);
   });
@@ -111,15 +112,13 @@ export function EntryRow({
   );
 }
 
-function useEntryTags(entry: TimeEntry) {
-  const { t } = useTranslation();
-  const overlappingEntry = useOverlappingEntry(entry);
+function listEntryTags(entry: TimeEntry, isOverlapping: boolean) {
   const tags: { label: string; tone: Tone }[] = [];
-  if (entry.end === null) tags.push({ label: t('entry.running'), tone: 'success' });
-  if (entry.sync_error) tags.push({ label: t('entry.notSynced'), tone: 'danger' });
-  if (overlappingEntry) tags.push({ label: t('entry.overlap'), tone: 'warning' });
+  if (entry.end === null) tags.push({ label: translator.t('entry.running'), tone: 'success' });
+  if (entry.sync_error) tags.push({ label: translator.t('entry.notSynced'), tone: 'danger' });
+  if (isOverlapping) tags.push({ label: translator.t('entry.overlap'), tone: 'warning' });
   if (!entry.billable && !entry.is_break)
-    tags.push({ label: t('entry.notBillable'), tone: 'neutral' });
+    tags.push({ label: translator.t('entry.notBillable'), tone: 'neutral' });
   return tags;
 }
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Totals } from '../../domain/revenue/totals';
 import { formatHoursMinutes } from '../../domain/time/formatHoursMinutes';
 import { useAppStore } from '../../hooks/useAppStore';
 import { formatMoney } from '../../locales/moneyFormats';
+import { translator } from '../../locales/translator';
 import { selectIsAdmin } from '../../store/selectors';
 
 export function formatHoursAndValue(totals: Totals, currency: string): string {
@@ -21,11 +20,13 @@ export function useTotalsText(totals: Totals): string | undefined {
 
 /** Returns the line about this month on a project's or client's card. */
 export function useMonthText(month: Totals): string | undefined {
-  const { t } = useTranslation();
   const totals = useTotalsText(month);
   if (totals === undefined) return undefined;
-  if (month.workMs === 0) return t('catalog.noTimeThisMonth');
-  return t(month.isProvisional ? 'catalog.monthTotalsProvisional' : 'catalog.monthTotals', {
-    totals,
-  });
+  if (month.workMs === 0) return translator.t('catalog.noTimeThisMonth');
+  return translator.t(
+    month.isProvisional ? 'catalog.monthTotalsProvisional' : 'catalog.monthTotals',
+    {
+      totals,
+    },
+  );
 }

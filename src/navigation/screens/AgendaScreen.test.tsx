@@ -137,6 +137,14 @@ describe('rows', () => {
     expect(table.get(CALL.id)).toBeDefined();
   });
 
+  test('only the swiped row mounts its Delete label', async () => {
+    await openAgenda([CALL, DESIGN]);
+
+    await swipeRow(CALL, -60);
+
+    expect(screen.getAllByText('Delete', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
   test('a cancelled swipe keeps the entry', async () => {
     const table = await openAgenda();
 
