@@ -39,12 +39,17 @@ test('requestGoogleTokens adds the client secret to a code and its verifier', as
   });
 });
 
-test('a revoked refresh token fails as unauthorized and is not logged', async () => {
+test('a revoked refresh token fails as unauthorized', async () => {
   const result = await settleProviderCall(
     requestGoogleTokens(settings, { refreshToken: 'revoked' }),
   );
 
   expect(result).toEqual({ status: 'failed', reason: 'unauthorized' });
+});
+
+test('a revoked refresh token is not logged', async () => {
+  await settleProviderCall(requestGoogleTokens(settings, { refreshToken: 'revoked' }));
+
   expect(JSON.stringify(jest.mocked(warn).mock.calls)).not.toContain('revoked');
 });
 

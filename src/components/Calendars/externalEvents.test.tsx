@@ -98,19 +98,27 @@ describe('on the timeline', () => {
     expect(syncCalendar).toHaveBeenCalledTimes(2);
   });
 
-  test('a pull while offline is explained, and the event still shows', async () => {
+  test('a pull while offline is explained', async () => {
     const { services } = await renderEvent();
     await act(async () => services.connectivity.setOnline(false));
 
     await pullToRefresh();
 
     expect(screen.getByText(/You're offline, so calendars can't sync/)).toBeOnTheScreen();
+  });
+
+  test('a pull while offline keeps the event', async () => {
+    const { services } = await renderEvent();
+    await act(async () => services.connectivity.setOnline(false));
+
+    await pullToRefresh();
+
     expect(screen.getByRole('button', { name: EVENT_LABEL })).toBeVisible();
   });
 });
 
 describe('actions while offline', () => {
-  test('Track this creates the entry and locks the event', async () => {
+  test('Track this creates the entry', async () => {
     const { tables } = await openEventOffline();
 
     await pressButton('Track this');
@@ -123,6 +131,13 @@ describe('actions while offline', () => {
         external_event_id: 'event1',
       },
     ]);
+  });
+
+  test('Track this locks the event', async () => {
+    const { tables } = await openEventOffline();
+
+    await pressButton('Track this');
+
     expect(tables.externalEvents.get('event1').locked).toBe(true);
   });
 

@@ -30,7 +30,7 @@ test('a typed title becomes a todo', async () => {
   expect(screen.getByRole('checkbox', { name: 'Filters' })).not.toBeChecked();
 });
 
-test('the return key adds a todo and empties the field for the next one', async () => {
+test('the return key adds a todo', async () => {
   await openProject();
   await typeText('New todo', 'Filters');
 
@@ -38,6 +38,15 @@ test('the return key adds a todo and empties the field for the next one', async 
   await advanceTime();
 
   expect(screen.getByRole('checkbox', { name: 'Filters' })).toBeOnTheScreen();
+});
+
+test('the return key clears the field for the next todo', async () => {
+  await openProject();
+  await typeText('New todo', 'Filters');
+
+  fireEvent(screen.getByLabelText('New todo'), 'submitEditing');
+  await advanceTime();
+
   expect(screen.getByLabelText('New todo')).toHaveDisplayValue('');
 });
 

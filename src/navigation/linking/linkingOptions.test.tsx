@@ -19,14 +19,21 @@ function getCurrentPath() {
   return SIGNED_IN_LINKING.getPathFromState(navigationRef.getRootState());
 }
 
-test('a link that launches the app opens its screen over the tab that it belongs to', async () => {
+test('a link that launches the app opens its screen', async () => {
   jest.mocked(getLinkingURL).mockReturnValueOnce('daystint://projects/project1');
 
   await renderApp({ projects: [buildProject()] });
+
   expect(screen.getByText('Website')).toBeOnTheScreen();
+});
+
+test("Back from a link that launched the app opens its screen's tab", async () => {
+  jest.mocked(getLinkingURL).mockReturnValueOnce('daystint://projects/project1');
+  await renderApp({ projects: [buildProject()] });
 
   act(() => navigationRef.goBack());
   await advanceTime();
+
   expect(getCurrentPath()).toBe('/projects');
 });
 

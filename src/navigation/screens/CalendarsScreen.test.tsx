@@ -37,12 +37,19 @@ async function setAppState(status) {
 }
 
 describe('connecting', () => {
-  test('connecting selects the default calendar and shows the last sync', async () => {
+  test('connecting selects the default calendar', async () => {
     const { tables } = await openCalendars();
 
     await pressButtonIn('Google Calendar', 'Connect');
 
     expect(tables.externalCalendars.list()).toMatchObject([{ calendar_ids: ['work'] }]);
+  });
+
+  test('connecting shows the last sync', async () => {
+    await openCalendars();
+
+    await pressButtonIn('Google Calendar', 'Connect');
+
     expect(screen.getByText('Last synced today at 15:00')).toBeVisible();
   });
 

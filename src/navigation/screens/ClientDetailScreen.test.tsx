@@ -145,15 +145,24 @@ test('deleting a rate first says what it does to revenue', async () => {
   expect(screen.getByText('Revenue so far changes from €520.00 to €480.00.')).toBeOnTheScreen();
 });
 
-test('the form saves the rewrite style and leaves the rates alone', async () => {
-  const { tables } = await openClient();
+describe('saving a new rewrite style', () => {
+  let tables;
 
-  await pressButton('Edit client');
-  await pressControl('radio', 'Concise');
-  await pressButton('Save');
+  beforeEach(async () => {
+    ({ tables } = await openClient());
 
-  expect(tables.clients.get('client1').rewrite_style).toBe('concise');
-  expect(tables.rates.get('user1_client1').hourly_rate).toEqual(RATE_HISTORY);
+    await pressButton('Edit client');
+    await pressControl('radio', 'Concise');
+    await pressButton('Save');
+  });
+
+  test('stores the style', () => {
+    expect(tables.clients.get('client1').rewrite_style).toBe('concise');
+  });
+
+  test('leaves the rates unchanged', () => {
+    expect(tables.rates.get('user1_client1').hourly_rate).toEqual(RATE_HISTORY);
+  });
 });
 
 test('a client can be archived together with its projects', async () => {

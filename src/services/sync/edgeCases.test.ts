@@ -74,22 +74,35 @@ test('a stale Stop erases neither the end nor the description from another devic
   expectEntry([deviceA, deviceB], TIMER.id, { end: parseTime('07:30'), description: 'From A' });
 });
 
-test('buying Plus applies the plan and uploads the settings and time from Free', async () => {
-  const cloud = createFakeCloud({ plan: 'free' });
-  const device = await cloud.addDevice();
-  device.applyChanges(
-    { type: 'update', collection: 'workspaces', id: 'user1', fields: { currency: 'USD' } },
-    buildCreateChange('timeEntries', ENTRY),
-  );
+describe('buying Plus after edits on Free', () => {
+  let cloud;
+  let device;
 
-  cloud.pushDocuments({ workspaces: [buildWorkspace({ plan: 'solo_plus' })] });
-  await settleSync();
+  beforeEach(async () => {
+    cloud = createFakeCloud({ plan: 'free' });
+    device = await cloud.addDevice();
+    device.applyChanges(
+      { type: 'update', collection: 'workspaces', id: 'user1', fields: { currency: 'USD' } },
+      buildCreateChange('timeEntries', ENTRY),
+    );
 
-  expect(device.store.getState().workspace).toMatchObject({ plan: 'solo_plus', currency: 'USD' });
-  expect(cloud.server.listDocuments('workspaces')).toMatchObject([
-    { plan: 'solo_plus', currency: 'USD' },
-  ]);
-  expect(cloud.server.listDocuments('timeEntries')).toMatchObject([{ id: ENTRY.id }]);
+    cloud.pushDocuments({ workspaces: [buildWorkspace({ plan: 'solo_plus' })] });
+    await settleSync();
+  });
+
+  test('applies the plan to the pending settings', () => {
+    expect(device.store.getState().workspace).toMatchObject({ plan: 'solo_plus', currency: 'USD' });
+  });
+
+  test('uploads the settings', () => {
+    expect(cloud.server.listDocuments('workspaces')).toMatchObject([
+      { plan: 'solo_plus', currency: 'USD' },
+    ]);
+  });
+
+  test('uploads the time', () => {
+    expect(cloud.server.listDocuments('timeEntries')).toMatchObject([{ id: ENTRY.id }]);
+  });
 });
 
 test('five edits and a deletion hold when another device is opened after a week', async () => {

@@ -91,23 +91,32 @@ describe('a refused write', () => {
     expect(setup.device.tables.timeEntries.get(ENTRY.id)).toMatchObject(PENDING);
   });
 
-  test("of a project is replaced by the server's version and reported after a demotion", async () => {
-    const setup = await createSyncedDevice({
-      plan: 'team',
-      role: 'admin',
-      projects: [buildProject()],
+  describe('of a project after a demotion', () => {
+    let setup;
+
+    beforeEach(async () => {
+      setup = await createSyncedDevice({
+        plan: 'team',
+        role: 'admin',
+        projects: [buildProject()],
+      });
+      revokeAccess(setup, { members: [buildMember({ role: 'member' })] });
+      setup.device.applyChanges(RENAME_PROJECT);
+      await settleSync();
+
+      setup.database.setSnapshotsPaused(false);
+      await settleSync();
     });
-    revokeAccess(setup, { members: [buildMember({ role: 'member' })] });
-    setup.device.applyChanges(RENAME_PROJECT);
-    await settleSync();
 
-    setup.database.setSnapshotsPaused(false);
-    await settleSync();
+    test("is replaced by the server's version", () => {
+      expect(setup.device.tables.projects.get('project1').name).toBe('Website');
+    });
 
-    expect(setup.device.tables.projects.get('project1').name).toBe('Website');
-    expect(setup.device.getSyncState().revertedRecords).toMatchObject([
-      { document: { name: 'Shop', sync_error: 'role' } },
-    ]);
+    test('is reported with its reason', () => {
+      expect(setup.device.getSyncState().revertedRecords).toMatchObject([
+        { document: { name: 'Shop', sync_error: 'role' } },
+      ]);
+    });
   });
 
   test('of a new fixed-price project stays on the device after a downgrade to Plus', async () => {

@@ -142,13 +142,21 @@ describe("an edit of a colleague's document", () => {
     });
   }
 
-  test('stays pending, and blocks no entry, while the functions are unavailable', async () => {
-    const { device, server } = await createAdminDevice();
+  test('stays pending while the functions are unavailable', async () => {
+    const { device } = await createAdminDevice();
 
     device.applyChanges(RENAME_PROJECT, CREATE_ENTRY);
     await settleSync();
 
     expect(device.tables.projects.get('project1')).toMatchObject(PENDING);
+  });
+
+  test('blocks no entry while the functions are unavailable', async () => {
+    const { device, server } = await createAdminDevice();
+
+    device.applyChanges(RENAME_PROJECT, CREATE_ENTRY);
+    await settleSync();
+
     expect(server.listDocuments('timeEntries')).toHaveLength(1);
   });
 
