@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { hasDirtyForm } from '../../hooks/useDiscardGuard';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { SessionStoreContext } from '../../hooks/useSession';
+import { hasUnsavedWork } from '../../hooks/useUnsavedWork';
 import {
   subscribeToTakeovers,
   takeOverTabLock,
@@ -33,7 +33,7 @@ export function useActiveTab(): { status: TabStatus; requestActivation: () => Pr
   useEffect(() => {
     if (status !== 'active') return;
     return subscribeToTakeovers(() => {
-      if (!hasDirtyForm()) setStatus('releasing');
+      if (!hasUnsavedWork()) setStatus('releasing');
     });
   }, [status]);
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useToast } from '../../hooks/useToast';
+import { useUnsavedWork } from '../../hooks/useUnsavedWork';
 import { SPACING } from '../../theme/tokens';
 import { ProgressIndicator } from '../UI/ProgressIndicator';
 import { Typography } from '../UI/Typography';
@@ -17,9 +18,10 @@ export function ImportProgress({ phase, fraction }: ImportProgressProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const title = t(`csvImport.progress.${phase}`);
-  // Leaving during a write would lose its Undo.
+  // Leaving during a write would lose its Undo, and unloading the page would leave it incomplete.
   const isWriting = phase === 'importing' || phase === 'reverting';
   usePreventRemove(isWriting, () => showToast({ message: t('csvImport.waitToLeave') }));
+  useUnsavedWork(isWriting);
 
   return (
     <View style={styles.container}>

@@ -4,6 +4,7 @@ import { File, Paths } from 'expo-file-system';
 
 import { readCsvFixture } from '../../../test/support/csv';
 import { navigateTo, pressButton, pressControl, renderApp } from '../../../test/support/renderApp';
+import { hasUnsavedWork } from '../../hooks/useUnsavedWork';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -59,6 +60,39 @@ test('one Undo removes an import', async () => {
   await pressButton('Undo import');
 
   expect(tables.timeEntries.list()).toEqual([]);
+});
+
+describe('a takeover by another browser tab', () => {
+  function suspendWrites({ storage }) {
+    jest.spyOn(storage, 'setItem').mockReturnValue(new Promise(() => {}));
+  }
+
+  test('is blocked while an import is written', async () => {
+    const { services } = await chooseFile(readCsvFixture('toggl-classic'));
+    suspendWrites(services);
+
+    await pressButton('Import 3 entries');
+
+    expect(hasUnsavedWork()).toBe(true);
+  });
+
+  test('is blocked while an import is undone', async () => {
+    const { services } = await chooseFile(readCsvFixture('toggl-classic'));
+    await pressButton('Import 3 entries');
+    suspendWrites(services);
+
+    await pressButton('Undo import');
+
+    expect(hasUnsavedWork()).toBe(true);
+  });
+
+  test('is allowed after an import', async () => {
+    await chooseFile(readCsvFixture('toggl-classic'));
+
+    await pressButton('Import 3 entries');
+
+    expect(hasUnsavedWork()).toBe(false);
+  });
 });
 
 test('ambiguous dates are read in the order that the user picks', async () => {
