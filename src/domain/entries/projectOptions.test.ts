@@ -38,6 +38,15 @@ test('listProjectOptions orders by name the projects that only other members hav
   expect(getNames(listOptions({ timeEntries }))).toEqual(['App', 'Branding', 'Website']);
 });
 
+test('listProjectOptions orders the numbers in names by value', () => {
+  const projects = [
+    buildProject({ id: 'ten', name: 'Phase 10' }),
+    buildProject({ id: 'two', name: 'Phase 2' }),
+  ];
+
+  expect(getNames(listOptions({ projects }))).toEqual(['Phase 2', 'Phase 10']);
+});
+
 test('listProjectOptions omits an archived project', () => {
   expect(listOptions({ projects: [buildProject({ status: 'archived' })] })).toEqual([]);
 });

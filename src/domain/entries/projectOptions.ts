@@ -3,6 +3,7 @@ import Fuse from 'fuse.js';
 import { canUseProject } from '../changes/checkPermissions';
 import type { Member } from '../documents/member';
 import type { Project } from '../documents/project';
+import { compareByName } from '../projects/listQuery';
 import { normalizeSearchText } from '../search/normalizeSearchText';
 import { includesAllTerms, parseSearchTerms } from '../search/searchTerms';
 import type { DocumentTables } from '../tables/documentTables';
@@ -39,10 +40,7 @@ export function listProjectOptions({
   return tables.projects
     .list()
     .filter((project) => isProjectPickable(member, project))
-    .sort(
-      (first, second) =>
-        getLastUse(second) - getLastUse(first) || first.name.localeCompare(second.name),
-    )
+    .sort((first, second) => getLastUse(second) - getLastUse(first) || compareByName(first, second))
     .map((project) => {
       const clientName = tables.clients.get(project.client_id)?.name;
       const searchText = normalizeSearchText(`${project.name} ${clientName ?? ''}`);
