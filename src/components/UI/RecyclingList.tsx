@@ -7,7 +7,12 @@ import {
 import type { Ref } from 'react';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
-/** The app's virtualised list. It reuses a row's view and state for other items. */
+/**
+ * The app's virtualised list. It reuses a row's view and state for other items.
+ *
+ * Never change `data` in a transition or from a deferred value. FlashList assigns its cells while it
+ * renders, so after a discarded render it calls `renderItem` with an undefined item.
+ */
 export function RecyclingList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ) {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { AgendaList } from '../../components/Agenda/AgendaList';
 import { SelectionToolbar } from '../../components/Agenda/SelectionToolbar';
 import { useAgenda } from '../../components/Agenda/useAgenda';
+import { useDebouncedQuery } from '../../components/Agenda/useDebouncedQuery';
 import { useEntrySelection } from '../../components/Agenda/useEntrySelection';
 import { EmptyPlaceholder } from '../../components/UI/EmptyPlaceholder';
 import { IconButton } from '../../components/UI/IconButton';
@@ -23,7 +24,7 @@ export function AgendaScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
+  const query = useDebouncedQuery(searchText.trim());
   const { days, isHistoryLoaded, showOlderDays } = useAgenda(query);
   const selection = useEntrySelection();
   const isSelecting = selection.selectedIds !== null;
