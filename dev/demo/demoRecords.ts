@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import { DEFAULT_CLIENT_FIELDS } from '../../src/domain/documents/client';
 import type { DocumentRecord } from '../../src/domain/documents/collections';
+import { buildServerSyncFields } from '../../src/domain/documents/fields';
 import { DEFAULT_PROJECT_FIELDS } from '../../src/domain/documents/project';
 import { getRateId } from '../../src/domain/documents/rate';
 import { getEntryId } from '../../src/domain/documents/timeEntry';
@@ -32,14 +33,7 @@ function getDemoId({ workspaceId }: DemoWorkspace, name: string): string {
 }
 
 export function buildSyncFields({ workspaceId, now }: DemoWorkspace, id: string) {
-  return {
-    id,
-    workspace_id: workspaceId,
-    updated_at: now,
-    deleted_at: null,
-    synced_at: now,
-    sync_error: null,
-  };
+  return buildServerSyncFields(id, workspaceId, now);
 }
 
 function buildOwnedFields(workspace: DemoWorkspace, id: string) {

@@ -4,6 +4,7 @@ import type {
   DocumentRecord,
   DocumentTypes,
 } from '../../src/domain/documents/collections';
+import { buildServerSyncFields } from '../../src/domain/documents/fields';
 import { getMemberId, type Member } from '../../src/domain/documents/member';
 import { DEFAULT_PROJECT_FIELDS, type Project } from '../../src/domain/documents/project';
 import { getRateId, type Rate } from '../../src/domain/documents/rate';
@@ -33,14 +34,7 @@ export function listRecords(documents: DocumentLists): DocumentRecord[] {
 }
 
 export function buildSyncFields(id: string) {
-  return {
-    id,
-    workspace_id: WORKSPACE_ID,
-    updated_at: 1,
-    deleted_at: null,
-    synced_at: 1,
-    sync_error: null,
-  };
+  return buildServerSyncFields(id, WORKSPACE_ID, 1);
 }
 
 export function buildWorkspace(overrides: Partial<Workspace> = {}): Workspace {

@@ -6,7 +6,7 @@ import {
 } from 'firebase-admin/firestore';
 
 import type { CollectionName, DocumentTypes } from '../../../src/domain/documents/collections';
-import type { SyncFields } from '../../../src/domain/documents/fields';
+import { buildServerSyncFields, type SyncFields } from '../../../src/domain/documents/fields';
 
 const converter: FirestoreDataConverter<SyncFields> = {
   toFirestore({ sync_error: _syncError, ...fields }) {
@@ -32,15 +32,7 @@ export function getCollection<C extends CollectionName>(
 
 /** Returns the sync fields of a document that the server creates. */
 export function buildSyncFields(id: string, workspaceId: string) {
-  const now = Date.now();
-  return {
-    id,
-    workspace_id: workspaceId,
-    updated_at: now,
-    deleted_at: null,
-    synced_at: now,
-    sync_error: null,
-  };
+  return buildServerSyncFields(id, workspaceId, Date.now());
 }
 
 /** Returns `document` with `fields` applied and an `updated_at` that never regresses. */

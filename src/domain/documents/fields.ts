@@ -31,3 +31,15 @@ export interface SyncFields {
   /** Why the server refused the last write. Kept on the device and never uploaded. */
   sync_error: string | null;
 }
+
+/** Returns the sync fields of a document that was created on the server at `createdAt`. */
+export function buildServerSyncFields(id: string, workspaceId: string, createdAt: number) {
+  return {
+    id,
+    workspace_id: workspaceId,
+    updated_at: createdAt,
+    deleted_at: null,
+    synced_at: createdAt,
+    sync_error: null,
+  } satisfies SyncFields;
+}
