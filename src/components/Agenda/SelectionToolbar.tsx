@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { buildEntryUpdates, buildProjectAssignments } from '../../domain/agenda/bulkChanges';
+import { buildProjectAssignments } from '../../domain/agenda/bulkChanges';
 import type { Change } from '../../domain/changes/change';
 import type { TimeEntry } from '../../domain/documents/timeEntry';
+import { buildEntryUpdates } from '../../domain/entries/entryUpdates';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useChoice } from '../../hooks/useChoice';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';

@@ -6,8 +6,8 @@ import {
   type FinishedEntry,
   type TimeEntry,
 } from '../../domain/documents/timeEntry';
+import { buildEntryUpdate } from '../../domain/entries/entryUpdates';
 import { buildDayMoveChange, buildDuplicateChange } from '../../domain/timeline/entryActions';
-import { buildEntryUpdate } from '../../domain/timeline/updateEntry';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useAppStoreApi } from '../../hooks/useAppStore';
 import { usePrompt } from '../../hooks/usePrompt';

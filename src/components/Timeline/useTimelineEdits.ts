@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { buildEntryFields, getProjectAssignmentFields } from '../../domain/entries/entryFields';
+import { buildEntryUpdate } from '../../domain/entries/entryUpdates';
 import type { TimeRange } from '../../domain/time/ranges';
 import { buildDragChange, type EditMode } from '../../domain/timeline/entryActions';
-import { buildEntryUpdate } from '../../domain/timeline/updateEntry';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useAppStoreApi } from '../../hooks/useAppStore';
 import { useChoice } from '../../hooks/useChoice';

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { descriptionSchema } from '../../domain/documents/fields';
 import type { TimeEntry, TimeEntryFields } from '../../domain/documents/timeEntry';
+import { buildEntryUpdate } from '../../domain/entries/entryUpdates';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useAppStoreApi } from '../../hooks/useAppStore';
 
@@ -20,7 +21,7 @@ export function useTimerDraft(entry: TimeEntry) {
   const isValid = descriptionSchema.safeParse(description).success;
 
   function saveFields(fields: Partial<TimeEntryFields>) {
-    void applyChanges([{ type: 'update', collection: 'timeEntries', id: entry.id, fields }]);
+    void applyChanges([buildEntryUpdate(entry.id, fields)]);
   }
 
   function saveDescription() {

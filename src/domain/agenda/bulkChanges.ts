@@ -1,14 +1,8 @@
 import type { Change } from '../changes/change';
 import type { Project } from '../documents/project';
-import type { TimeEntry, TimeEntryFields } from '../documents/timeEntry';
+import type { TimeEntry } from '../documents/timeEntry';
 import { getProjectAssignmentFields } from '../entries/entryFields';
-
-export function buildEntryUpdates(
-  entries: readonly TimeEntry[],
-  fields: Partial<TimeEntryFields>,
-): Change[] {
-  return entries.map(({ id }) => ({ type: 'update', collection: 'timeEntries', id, fields }));
-}
+import { buildEntryUpdates } from '../entries/entryUpdates';
 
 /** Moves `entries` to `project`. One that is already there keeps its task and billable flag. */
 export function buildProjectAssignments(

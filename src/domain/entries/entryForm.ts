@@ -4,6 +4,7 @@ import { formatHoursMinutes } from '../time/formatHoursMinutes';
 import type { TimeRange } from '../time/ranges';
 import { pickTimerFields, type TimerFields } from '../timer/timerChanges';
 import { buildEntryFields } from './entryFields';
+import { buildEntryUpdate } from './entryUpdates';
 import { findRangeError, type EntryRangeError } from './findRangeError';
 import { parseDurationMs } from './parseDurationMs';
 
@@ -41,11 +42,6 @@ export function buildEntryFormChange(
 ): Change {
   const { durationText, ...fields } = values;
   return savedValues
-    ? {
-        type: 'update',
-        collection: 'timeEntries',
-        id,
-        fields: getChangedFields(savedValues, fields),
-      }
+    ? buildEntryUpdate(id, getChangedFields(savedValues, fields))
     : { type: 'create', collection: 'timeEntries', id, fields: buildEntryFields(fields) };
 }

@@ -3,6 +3,7 @@ import type { ChangeContext } from '../changes/changeContext';
 import { DEFAULT_PROJECT_FIELDS, type Project, type ProjectFields } from '../documents/project';
 import type { TimeEntry } from '../documents/timeEntry';
 import { getProjectAssignmentFields } from '../entries/entryFields';
+import { buildEntryUpdates } from '../entries/entryUpdates';
 import { buildRateDeletion } from '../rates/rateChanges';
 import { selectPricing } from '../revenue/selectPricing';
 import { buildTodoDeletion } from '../todos/todoChanges';
@@ -35,6 +36,5 @@ export function buildProjectDeletion(id: string, context: ChangeContext): Change
 
 /** Moves `entries` to `target`, or to no project when it is null. */
 export function buildEntriesMove(entries: readonly TimeEntry[], target: Project | null): Change[] {
-  const fields = getProjectAssignmentFields(target);
-  return entries.map(({ id }) => ({ type: 'update', collection: 'timeEntries', id, fields }));
+  return buildEntryUpdates(entries, getProjectAssignmentFields(target));
 }

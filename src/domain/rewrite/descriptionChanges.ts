@@ -1,4 +1,5 @@
 import type { Change } from '../changes/change';
+import { buildEntryUpdate } from '../entries/entryUpdates';
 import type { DocumentTables } from '../tables/documentTables';
 
 export interface DescriptionReplacement {
@@ -16,10 +17,5 @@ export function isReplacementCurrent(
 }
 
 export function buildDescriptionChange({ entryId, newText }: DescriptionReplacement): Change {
-  return {
-    type: 'update',
-    collection: 'timeEntries',
-    id: entryId,
-    fields: { description: newText },
-  };
+  return buildEntryUpdate(entryId, { description: newText });
 }

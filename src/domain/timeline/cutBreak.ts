@@ -1,10 +1,10 @@
 import type { Change } from '../changes/change';
 import { MIN_ENTRY_DURATION_MS } from '../documents/limits';
 import type { TimeEntry } from '../documents/timeEntry';
+import { buildEntryUpdate } from '../entries/entryUpdates';
 import { getSegment } from '../entries/segments';
 import type { TimeRange } from '../time/ranges';
 import { buildCopyChange } from './copyEntry';
-import { buildEntryUpdate } from './updateEntry';
 
 /**
  * Returns the work entries that `breakRange` can be cut out of. A running timer qualifies only

@@ -4,13 +4,13 @@ import type { Change } from '../changes/change';
 import type { FinishedEntry, TimeEntry } from '../documents/timeEntry';
 import { getDraggedRange, getPressedRange, type DragMode } from '../drag/draggedRange';
 import { SNAP_STEP_MS, roundToStep } from '../drag/snapping';
+import { buildEntryUpdate } from '../entries/entryUpdates';
 import { findRangeError } from '../entries/findRangeError';
 import { getEntryRange } from '../entries/segments';
 import type { TimeRange } from '../time/ranges';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 import { getDayNumber } from './calendarDates';
 import { buildCopyChange } from './copyEntry';
-import { buildEntryUpdate } from './updateEntry';
 
 const WORKDAY_START_HOUR = 9;
 
