@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AI_CONSENT_PREFERENCE } from '../store/aiConsentPreference';
@@ -6,6 +6,7 @@ import { selectPreference } from '../store/preferences';
 import { useAppStoreApi } from './useAppStore';
 import { useRequireFeature } from './useFeature';
 import { usePrompt } from './usePrompt';
+import { useReentryGuard } from './useReentryGuard';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
@@ -50,15 +51,10 @@ function useRequireAiAccess(): (feature: 'ai' | 'voice') => Promise<boolean> {
  */
 export function useAiGate(feature: 'ai' | 'voice') {
   const requireAiAccess = useRequireAiAccess();
-  const isPendingRef = useRef(false);
+  const runUnlessPending = useReentryGuard();
   return useCallback(
-    async <Result>(openSheet: () => Promise<Result>): Promise<Result | undefined> => {
-      if (isPendingRef.current) return undefined;
-      isPendingRef.current = true;
-      const result = (await requireAiAccess(feature)) ? await openSheet() : undefined;
-      isPendingRef.current = false;
-      return result;
-    },
-    [requireAiAccess, feature],
+    <Result>(openSheet: () => Promise<Result>): Promise<Result | undefined> =>
+      runUnlessPending(async () => ((await requireAiAccess(feature)) ? openSheet() : undefined)),
+    [runUnlessPending, requireAiAccess, feature],
   );
 }

@@ -1,17 +1,16 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+
+import { useReentryGuard } from './useReentryGuard';
 
 /** Runs one action at a time and ignores others meanwhile. `activeKey` names the running one. */
 export function useExclusiveAction<Key extends string>() {
   const [activeKey, setActiveKey] = useState<Key | null>(null);
-  const isRunningRef = useRef(false);
+  const runUnlessPending = useReentryGuard();
 
   async function runAction(key: Key, action: () => Promise<unknown>): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setActiveKey(key);
-    await action().finally(() => {
-      isRunningRef.current = false;
-      setActiveKey(null);
+    await runUnlessPending(() => {
+      setActiveKey(key);
+      return action().finally(() => setActiveKey(null));
     });
   }
 

@@ -1,9 +1,10 @@
 import { useFormik } from 'formik';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 
 import { getFieldErrors } from '../locales/validationMessages';
+import { useReentryGuard } from './useReentryGuard';
 
 interface RequestFormOptions<Values> {
   schema: z.ZodType<Values>;
@@ -19,7 +20,7 @@ export function useRequestForm<Values extends Record<string, string>>({
   sendRequest,
 }: RequestFormOptions<Values>) {
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  const isSubmittingRef = useRef(false);
+  const runUnlessPending = useReentryGuard();
   const formik = useFormik({
     initialValues,
     validate: (values) => getFieldErrors(schema, values),
@@ -31,11 +32,9 @@ export function useRequestForm<Values extends Record<string, string>>({
   });
 
   async function submitForm(): Promise<void> {
-    if (isSubmittingRef.current) return;
-    isSubmittingRef.current = true;
-    setFailureMessage(null);
-    await formik.submitForm().finally(() => {
-      isSubmittingRef.current = false;
+    await runUnlessPending(() => {
+      setFailureMessage(null);
+      return formik.submitForm();
     });
   }
 

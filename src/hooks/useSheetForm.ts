@@ -1,10 +1,11 @@
 import { useFormik } from 'formik';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { z } from 'zod';
 
 import { parseForm, type ParsedForm } from '../domain/changes/parseForm';
 import { getFieldErrors } from '../locales/validationMessages';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useSaveOnce } from './useSaveOnce';
 
 interface SheetFormOptions<Values, Fields> {
   schema: z.ZodType<Fields, Values>;
@@ -32,7 +33,7 @@ export function useSheetForm<Values extends object, Fields>({
   onSaved,
 }: SheetFormOptions<Values, Fields>) {
   const [initialValues] = useState(getInitialValues);
-  const isSaveStartedRef = useRef(false);
+  const saveOnce = useSaveOnce();
   const formik = useFormik({
     initialValues,
     validate: (values) => getFieldErrors(schema, values),
@@ -42,14 +43,9 @@ export function useSheetForm<Values extends object, Fields>({
 
   async function handleSubmit(values: Values): Promise<void> {
     const parsed = parseForm(schema, initialValues, values);
-    if (!parsed || isSaveStartedRef.current) return;
-    isSaveStartedRef.current = true;
-    if (await onSave(parsed)) {
-      allowClose();
-      onSaved();
-    } else {
-      isSaveStartedRef.current = false;
-    }
+    if (!parsed || !(await saveOnce(() => onSave(parsed)))) return;
+    allowClose();
+    onSaved();
   }
 
   const { values } = formik;

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Change } from '../../domain/changes/change';
@@ -8,6 +8,7 @@ import type { IncrementalTask } from '../../domain/csv/incrementalTask';
 import { parseEntryCsvIncrementally } from '../../domain/csv/parseEntryCsv';
 import { planImport, type ImportPlan } from '../../domain/csv/planImport';
 import { useAppStoreApi } from '../../hooks/useAppStore';
+import { useReentryGuard } from '../../hooks/useReentryGuard';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -35,18 +36,16 @@ export function useCsvImport() {
   const showToast = useToast();
   const { askDateOrder, pickPersonRows } = useImportQuestions();
   const [state, setState] = useState(START_STATE);
-  const isBusyRef = useRef(false);
+  const runUnlessPending = useReentryGuard();
 
-  /** Ignores a second tap while a transition runs. */
   async function runTransition(getNextState: () => Promise<ImportState>): Promise<void> {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
-    try {
-      setState(await getNextState());
-    } catch {
-      setState({ step: 'start', errorMessage: t('csvImport.failure.interrupted') });
-    }
-    isBusyRef.current = false;
+    await runUnlessPending(async () => {
+      try {
+        setState(await getNextState());
+      } catch {
+        setState({ step: 'start', errorMessage: t('csvImport.failure.interrupted') });
+      }
+    });
   }
 
   function runPhase<Result>(phase: ImportPhase, task: IncrementalTask<Result>): Promise<Result> {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import {
 } from '../../domain/voice/draftTodos';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useSaveOnce } from '../../hooks/useSaveOnce';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../UI/Button';
@@ -39,7 +40,7 @@ export function DraftTodoReview({
   const { createId } = useServices();
   const applyChanges = useApplyChanges();
   const confirmDiscard = useConfirmDiscard();
-  const isAcceptStartedRef = useRef(false);
+  const saveOnce = useSaveOnce();
   const [isEdited, setIsEdited] = useState(false);
   const [drafts, setDrafts] = useState(() => todos.map((todo) => getDraftValues(createId(), todo)));
   const count = drafts.length;
@@ -59,12 +60,9 @@ export function DraftTodoReview({
   }
 
   async function handleAccept() {
-    if (isAcceptStartedRef.current) return;
-    isAcceptStartedRef.current = true;
     const changes = buildDraftCreations(drafts, projectId, Date.now());
-    if (await applyChanges(changes, { undoMessage: t('pasteTodos.added', { count }) }))
-      onAccepted();
-    else isAcceptStartedRef.current = false;
+    const undoMessage = t('pasteTodos.added', { count });
+    if (await saveOnce(() => applyChanges(changes, { undoMessage }))) onAccepted();
   }
 
   const footer = (
