@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CallResult, ServerFailureReason } from '../domain/callables/callable';
 import type { RewriteInput } from '../domain/callables/rewriteDescription';
 import { countMismatches, findFactMismatches } from '../domain/rewrite/findFactMismatches';
-import { createRequestPacer } from '../services/createRequestPacer';
+import { createRequestThrottle } from '../services/createRequestThrottle';
 
 type FailureReason = ServerFailureReason | 'timeout';
 type RewriteResult = CallResult<{ text: string }>;
@@ -55,7 +55,7 @@ export function createRewriteBatch(
   requestRewrite: (input: RewriteInput) => Promise<RewriteResult>,
 ): StoreApi<RewriteBatchState> {
   return createStore<RewriteBatchState>()((set, get) => {
-    const sendPacedRequest = createRequestPacer((isPaused) => set({ isPaused }));
+    const sendThrottledRequest = createRequestThrottle((isPaused) => set({ isPaused }));
     let controller = new AbortController();
 
     function setOutcomes(isSelected: (item: RewriteBatchItem) => boolean, outcome: RewriteOutcome) {
@@ -86,7 +86,7 @@ export function createRewriteBatch(
         const inputKey = JSON.stringify(input);
         const result =
           resultsByInput.get(inputKey) ??
-          (await sendPacedRequest(() => requestRewrite(input), signal));
+          (await sendThrottledRequest(() => requestRewrite(input), signal));
         if (!result) return;
         resultsByInput.set(inputKey, result);
         setOutcome(entryId, getOutcome(input.text, result));

@@ -10,7 +10,7 @@ import { openMembership, saveDirectoryItem } from './workspaceDirectory';
 
 export type WorkspaceDefaults = z.input<typeof ENSURE_WORKSPACE.request>;
 
-/** Opens the workspaces for which the caller has no membership at hand. */
+/** Opens the workspaces for which the caller passes no membership. */
 export function createWorkspaceOpener(
   services: Services,
   getWorkspaceDefaults: () => WorkspaceDefaults,

@@ -55,7 +55,7 @@ const DARK_PALETTE: Palette = {
   onPrimary: '#000000',
   inverseSurface: '#323236',
   onInverseSurface: '#ffffff',
-  // Android's thumb overhangs its track, so a black one would vanish on these surfaces.
+  // Android's thumb overhangs its track, so a black one would lack contrast on these surfaces.
   switchTrackOn: '#96969d',
   switchThumbOn: '#ffffff',
   switchThumbOff: '#7c7c83',

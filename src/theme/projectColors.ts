@@ -99,7 +99,7 @@ export function getProjectShades(
 /** Returns the first hue among those that occur least often in `usedColors`. */
 export function pickProjectColor(usedColors: readonly string[]): string {
   const countUses = (color: string) => usedColors.filter((usedColor) => usedColor === color).length;
-  return PROJECT_HUES.map<string>((hue) => hue.color).reduce((best, color) =>
-    countUses(color) < countUses(best) ? color : best,
+  return PROJECT_HUES.map<string>((hue) => hue.color).reduce((leastUsed, color) =>
+    countUses(color) < countUses(leastUsed) ? color : leastUsed,
   );
 }

@@ -8,7 +8,7 @@ export const TAB_BAR_HEIGHT = 56;
 export const MAX_SHEET_WIDTH = 560;
 export const SIDEBAR_WIDTH = 232;
 
-/** Caps headings and buttons, which are large already, so that content keeps room at 200% text. */
+/** Caps headings and buttons, which are large already, so that content still fits at 200% text. */
 export const MAX_PROMINENT_FONT_SCALE = 1.5;
 
 export const PRESSED_OPACITY = 0.6;

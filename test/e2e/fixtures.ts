@@ -3,7 +3,7 @@ import { test as baseTest, expect, type BrowserContext, type Page } from '@playw
 import { EMULATOR_OPTIONS } from '../../dev/emulators';
 
 interface Fixtures {
-  /** Set with `test.use` in a test that provokes a failed request, which Chromium logs. */
+  /** Set with `test.use` in a test that triggers a failed request, which Chromium logs. */
   expectedConsolePattern: RegExp | null;
   /** Fails the test if a page of `context` throws, or logs a warning or an error. */
   monitorConsole(context: BrowserContext): void;

@@ -100,7 +100,7 @@ describe('reading', () => {
     ).toEqual(['member']);
   });
 
-  test('a removed member reads their membership, to learn of the removal', async () => {
+  test('a removed member reads their membership, to detect the removal', async () => {
     expect(await tryGet('removed', 'members', 'agency_removed')).toBe('allowed');
   });
 

@@ -158,7 +158,7 @@ export function setPlan(plan) {
   return seedDocument('workspaces', { ...DOCUMENT_BUILDERS.workspaces(), plan });
 }
 
-async function getVerdict(operation) {
+async function getAccessResult(operation) {
   try {
     await operation;
     return 'allowed';
@@ -169,21 +169,23 @@ async function getVerdict(operation) {
 }
 
 export function tryGet(actor, collectionName, id) {
-  return getVerdict(getDoc(doc(databases[actor], collectionName, id)));
+  return getAccessResult(getDoc(doc(databases[actor], collectionName, id)));
 }
 
 export function tryList(actor, collectionName, filters) {
   const constraints = Object.entries(filters).map(([field, value]) => where(field, '==', value));
-  return getVerdict(getDocs(query(collection(databases[actor], collectionName), ...constraints)));
+  return getAccessResult(
+    getDocs(query(collection(databases[actor], collectionName), ...constraints)),
+  );
 }
 
 export function tryDelete(actor, collectionName, id) {
-  return getVerdict(deleteDoc(doc(databases[actor], collectionName, id)));
+  return getAccessResult(deleteDoc(doc(databases[actor], collectionName, id)));
 }
 
 export function tryWrite(actor, collectionName, document, overrides = {}) {
   const data = { ...buildStoredData(document), ...overrides };
-  return getVerdict(setDoc(doc(databases[actor], collectionName, data.id), data));
+  return getAccessResult(setDoc(doc(databases[actor], collectionName, data.id), data));
 }
 
 /** Writes the valid document that `actor` owns, with `overrides`. */
@@ -193,6 +195,6 @@ export function tryOwnWrite(actor, collectionName, overrides = {}) {
 
 /** Returns the actors for whom `tryOperation` is allowed, from the least to the most privileged. */
 export async function listAllowedActors(tryOperation) {
-  const verdicts = await Promise.all(ACTORS.map((actor) => tryOperation(actor)));
-  return ACTORS.filter((_, index) => verdicts[index] === 'allowed');
+  const results = await Promise.all(ACTORS.map((actor) => tryOperation(actor)));
+  return ACTORS.filter((_, index) => results[index] === 'allowed');
 }

@@ -20,7 +20,7 @@ export function getTestCredential(services: FakeServices, provider: CalendarProv
   );
 }
 
-/** Returns fake services whose calendar functions succeed, and the mock behind `syncCalendar`. */
+/** Returns fake services whose calendar functions succeed, and the mock of `syncCalendar`. */
 export function createCalendarServices() {
   const services = createFakeServices();
   const syncCalendar = jest.fn(() =>

@@ -12,7 +12,7 @@ import { FakeStorage } from './fakeStorage';
 import { startOutageProxy } from './outageProxy';
 import { launchDevice } from './syncDevice';
 
-// The SDK logs each failed connection and refused write, which these devices provoke on purpose.
+// The SDK logs each failed connection and refused write, which these devices trigger on purpose.
 setLogLevel('silent');
 
 export async function waitUntil(isDone: () => unknown, timeoutMs = 30_000): Promise<void> {

@@ -135,17 +135,18 @@ export function swipeWeekStrip(translationX: number) {
 }
 
 export function startPinch({ x, y }: GridPoint) {
-  const emit = (event: object) => emitGestureEvent('timeline-pinch', event);
+  const emitPinchEvent = (event: object) => emitGestureEvent('timeline-pinch', event);
   const allTouches = [
     { x, y: y - 50 },
     { x, y: y + 50 },
   ];
-  emit({ eventType: TOUCHES_DOWN, allTouches, state: State.BEGAN });
-  emit({ state: State.ACTIVE, oldState: State.BEGAN, scale: 1 });
+  emitPinchEvent({ eventType: TOUCHES_DOWN, allTouches, state: State.BEGAN });
+  emitPinchEvent({ state: State.ACTIVE, oldState: State.BEGAN, scale: 1 });
   return {
-    scaleTo: (scale: number) => emit({ state: State.ACTIVE, scale }),
-    replaceFinger: () => emit({ eventType: TOUCHES_DOWN, allTouches, state: State.ACTIVE }),
-    release: () => emit({ state: State.END, oldState: State.ACTIVE }),
+    scaleTo: (scale: number) => emitPinchEvent({ state: State.ACTIVE, scale }),
+    replaceFinger: () =>
+      emitPinchEvent({ eventType: TOUCHES_DOWN, allTouches, state: State.ACTIVE }),
+    release: () => emitPinchEvent({ state: State.END, oldState: State.ACTIVE }),
   };
 }
 

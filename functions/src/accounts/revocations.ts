@@ -15,7 +15,7 @@ export function getRevocationReference(userId: string): DocumentReference {
 export async function revokeCredentials(userId: string): Promise<void> {
   await getAuth().updateUser(userId, { password: randomUUID() });
   await getRevocationReference(userId).set({ revoked_at: Date.now() });
-  // Revocation has a resolution of one second, and spares a token issued within the same second.
+  // Revocation has a resolution of one second, and skips a token issued within the same second.
   await setTimeout(MS_PER_SECOND);
   await getAuth().revokeRefreshTokens(userId);
 }

@@ -10,7 +10,7 @@ export interface VerifiedPurchase {
 
 export interface ReceiptVerifier {
   /**
-   * Resolves to the current state of the purchase behind `receipt`, or to null when the store did
+   * Resolves to the current state of the purchase of `receipt`, or to null when the store did
    * not issue `receipt`. Rejects when the store cannot be reached.
    */
   verifyReceipt(receipt: string): Promise<VerifiedPurchase | null>;

@@ -204,7 +204,7 @@ test('Track this names the limit for an event over 24 hours', async () => {
   expect(screen.getByText('An entry lasts at most 24 hours')).toBeOnTheScreen();
 });
 
-test('the sheet of a removed event says that it is gone', async () => {
+test('the sheet of a removed event reports the removal', async () => {
   await renderEvent({ deleted_at: 1 });
 
   await navigateTo('ExternalEvent', { eventId: 'event1' });

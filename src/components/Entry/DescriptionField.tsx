@@ -42,10 +42,10 @@ export function DescriptionField({ fields, onChange }: DescriptionFieldProps) {
     return () => subscription.remove();
   }, []);
 
-  const changesProject = ({ project }: DescriptionSuggestion) =>
+  const hasOtherProject = ({ project }: DescriptionSuggestion) =>
     project !== undefined && project.id !== fields.project_id;
   const suggestions = searchDescriptionSuggestions(candidates, fields.description).filter(
-    (suggestion) => suggestion.description !== fields.description || changesProject(suggestion),
+    (suggestion) => suggestion.description !== fields.description || hasOtherProject(suggestion),
   );
   const issue = descriptionSchema.safeParse(fields.description).error?.issues[0];
 
@@ -60,7 +60,7 @@ export function DescriptionField({ fields, onChange }: DescriptionFieldProps) {
     Keyboard.dismiss();
     onChange({
       description,
-      ...(changesProject(suggestion) && getProjectAssignmentFields(project)),
+      ...(hasOtherProject(suggestion) && getProjectAssignmentFields(project)),
     });
   }
 

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../theme/tokens';
 
-/** Returns the styles of fields that sit side by side, and stack when the text is large. */
+/** Returns the styles of fields that share a row, and stack when the text is large. */
 export function useFieldRowStyles() {
   const { fontScale } = useWindowDimensions();
   return {

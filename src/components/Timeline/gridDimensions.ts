@@ -22,7 +22,7 @@ const BLOCK_HORIZONTAL_INSET = 21;
 const BLOCK_CHARACTER_WIDTH = 6.3;
 /** One line of a block's text with its share of the padding; also the height of the shortest block. */
 export const BLOCK_LINE_HEIGHT = 18;
-/** Text on the grid is bounded by the time that it labels. Zoom gives it more room. */
+/** Text on the grid is bounded by the time that it labels. Zoom gives it more space. */
 export const MAX_GRID_FONT_SCALE = 1.5;
 export const MAX_COMPACT_FONT_SCALE = 1.15;
 

@@ -25,7 +25,7 @@ export function useTimelineEdits() {
 
   async function askForProject(entryId: string): Promise<void> {
     const project = await pickProject();
-    // Undo stays available while the sheet is open, so the entry may be gone.
+    // Undo stays available while the sheet is open, so the entry may be deleted.
     if (!project || !store.getState().tables.timeEntries.get(entryId)) return;
     await applyChanges([buildEntryUpdate(entryId, getProjectAssignmentFields(project))]);
   }

@@ -5,7 +5,7 @@ import { addDays, getDateRange, getDayRange, getMonthRange } from '../time/days'
 import { MS_PER_DAY } from '../time/units';
 
 const PACE_DAY_COUNT = 28;
-/** One long first day is not a daily pace, so a young project is averaged over a week. */
+/** One long first day would skew the average, so a new project is averaged over a week. */
 const MIN_PACE_DAY_COUNT = 7;
 const MAX_FORECAST_DAY_COUNT = 2 * 365;
 

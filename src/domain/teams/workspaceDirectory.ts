@@ -19,7 +19,7 @@ export interface DirectoryItem extends LocalMembership {
   pendingCount: number;
 }
 
-/** What a device last learnt about its user's workspaces and invitations. */
+/** A device's cached copy of its user's workspaces and invitations. */
 export interface WorkspaceDirectory {
   /** An ended membership stays until the user has been told. */
   items: readonly DirectoryItem[];

@@ -15,7 +15,7 @@ describe('fitBlockLines', () => {
     });
   });
 
-  test('fills two of exactly three lines, which leaves room for the grips', () => {
+  test('fills two of exactly three lines, which leaves space for the grips', () => {
     expect(fitBlockLines(TEXTS, { heightInLines: 3, widthInCharacters: 40 })).toEqual({
       titleLineCount: 1,
       details: ['1:00 · Website'],

@@ -23,7 +23,7 @@ function getLongestFreeRange(range: TimeRange, items: readonly GridItem[]): Time
   );
 }
 
-/** Returns the gaps between `blocks`, which are ordered by start, that have room for a label. */
+/** Returns the gaps between `blocks`, which are ordered by start, that can fit a label. */
 export function listGaps(
   blocks: readonly DraggableBlock[],
   lineDurationMs: number,
@@ -33,10 +33,10 @@ export function listGaps(
   let start = -Infinity;
   let displayStart = -Infinity;
   for (const [index, block] of blocks.entries()) {
-    const isLongEnough = block.start - start >= MIN_ENTRY_DURATION_MS;
+    const hasMinDuration = block.start - start >= MIN_ENTRY_DURATION_MS;
     const free = getLongestFreeRange({ start: displayStart, end: block.displayStart }, eventBlocks);
-    const hasRoom = free.end - free.start >= lineDurationMs * MIN_GAP_LINE_COUNT;
-    if (index > 0 && isLongEnough && hasRoom) {
+    const canFitLabel = free.end - free.start >= lineDurationMs * MIN_GAP_LINE_COUNT;
+    if (index > 0 && hasMinDuration && canFitLabel) {
       gaps.push({
         start,
         end: block.start,

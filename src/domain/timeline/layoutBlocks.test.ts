@@ -66,7 +66,7 @@ describe('layoutEntries', () => {
 });
 
 describe('layoutDayBlocks', () => {
-  test('three 2-minute entries in a row sit side by side and are not flagged', () => {
+  test('three 2-minute entries in a row get separate columns and are not flagged', () => {
     const blocks = layoutRanges(
       parseRange('09:00', '09:02'),
       parseRange('09:02', '09:04'),

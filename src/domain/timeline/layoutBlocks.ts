@@ -6,7 +6,7 @@ import { intersectRanges, type TimeRange } from '../time/ranges';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import { groupOverlapping, layoutEntries, type LayoutSegment } from './layoutEntries';
 
-/** Grips need room above and below a line of text, and beside each other. */
+/** Grips need space above and below a line of text, and beside each other. */
 const MIN_GRIP_LINE_COUNT = 1.5;
 const MAX_GRIP_COLUMN_COUNT = 4;
 

@@ -173,7 +173,7 @@ describe('archiving, moving and deleting', () => {
     expect(screen.getByRole('button', { name: /^Wireframes, Website.*3:00/ })).toBeOnTheScreen();
   });
 
-  test('an archived project is gone from the project picker', async () => {
+  test('an archived project is absent from the project picker', async () => {
     await openProject();
 
     await archiveProject();

@@ -126,11 +126,11 @@ describe('reading the day', () => {
 });
 
 describe('the clock', () => {
-  const runningEntry = () =>
+  const buildRunningEntry = () =>
     buildEntry({ description: 'Call', start: parseTime('14:00'), end: null });
 
   test("the running timer's block and the daily total grow", async () => {
-    await renderApp({ timeEntries: [runningEntry()] });
+    await renderApp({ timeEntries: [buildRunningEntry()] });
 
     await advanceTime(120_000);
 
@@ -139,13 +139,13 @@ describe('the clock', () => {
   });
 
   test("the running timer's block is drawn above the now line", async () => {
-    await renderApp({ timeEntries: [runningEntry()] });
+    await renderApp({ timeEntries: [buildRunningEntry()] });
 
     expect(getButton(/^Call,/)).toHaveStyle({ zIndex: 1 });
   });
 
   test("a tick renders the running timer's block and no other", async () => {
-    await renderApp({ timeEntries: [buildEntry(), runningEntry()] });
+    await renderApp({ timeEntries: [buildEntry(), buildRunningEntry()] });
     const describeBlock = jest.spyOn(blockText, 'describeBlock');
 
     await advanceTime(60_000);

@@ -19,7 +19,7 @@ import {
 } from './partitionNames';
 import { readVersionedValue, writeVersionedValue } from './versionedValue';
 
-/** Partitions read between two chances for a write or a render while history loads. */
+/** How many partitions a history load reads before it yields to writes and renders. */
 const HISTORY_BATCH_SIZE = 25;
 
 export interface RepositoryListener {

@@ -21,7 +21,7 @@ const MAX_FRAME_DURATION_MS = 50;
 
 export type DragController = ReturnType<typeof createDragController>;
 
-/** Returns the worklets that run a drag. React learns of it only through `onRelease`. */
+/** Returns the worklets that run a drag. React is notified only through `onRelease`. */
 export function createDragController(
   { scene, session, progress, pointerY }: DragValues,
   { scrollView, scrollOffset, pixelsPerHour, width, height, isDragging }: GridViewport,
