@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 
-import { TEXT_STYLES } from '../../theme/tokens';
+import { SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { defineStyles, useTheme } from '../../theme/useTheme';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
@@ -45,7 +45,7 @@ export function SelectField<T extends string>({
       onValueChange={handleValueChange}
       dropdownIconColor={palette.textTertiary}
       itemStyle={styles.wheelItem}
-      style={!isWheel && styles.dropdown}
+      style={[!isWheel && styles.dropdown, Platform.OS === 'android' && styles.androidDropdown]}
     >
       {options.map((option) => (
         <Picker.Item key={option.value} {...option} />
@@ -82,4 +82,6 @@ const useStyles = defineStyles((palette) => ({
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
   },
+  // The native view pads its text by 16 dp, which would add to the padding of the field's box.
+  androidDropdown: { marginHorizontal: -SPACING.lg, backgroundColor: 'transparent' },
 }));
