@@ -29,16 +29,14 @@ export interface NewCatalogItem {
   isArchived: boolean;
 }
 
-function getProjectKey({ clientName, projectName }: EntryCsvRow): string {
-  return getNameKey(JSON.stringify([clientName, projectName]));
-}
-
 /** Matches the names in a file with clients, projects and todos, and plans the missing ones. */
 export class ImportCatalog {
   /** Parents before children. */
   readonly changes: Change[] = [];
   readonly newItems: NewCatalogItem[] = [];
 
+  /** By client name, then project name, as the file spells them. */
+  private readonly projectKeys = new Map<string | null, Map<string, string>>();
   private readonly existingProjects = new Map<string, Project | null>();
   private readonly clientIds = new Map<string, string>();
   private readonly newProjectIds = new Map<string, string>();
@@ -65,7 +63,9 @@ export class ImportCatalog {
   }
 
   findExistingProject(row: EntryCsvRow): Project | null {
-    return getOrCreate(this.existingProjects, getProjectKey(row), () => this.matchProject(row));
+    return getOrCreate(this.existingProjects, this.getProjectKey(row), () =>
+      this.matchProject(row),
+    );
   }
 
   /** Returns the id of the project that `row` names, and plans its creation when it is new. */
@@ -73,7 +73,7 @@ export class ImportCatalog {
     if (row.projectName === '') return null;
     return (
       this.findExistingProject(row)?.id ??
-      getOrCreate(this.newProjectIds, getProjectKey(row), () => this.addProject(row))
+      getOrCreate(this.newProjectIds, this.getProjectKey(row), () => this.addProject(row))
     );
   }
 
@@ -81,6 +81,14 @@ export class ImportCatalog {
     if (row.taskName === '' || projectId === null) return null;
     const key = `${projectId}/${getNameKey(row.taskName)}`;
     return getOrCreate(this.todoIds, key, () => this.addTodo(row, projectId));
+  }
+
+  /** Cached, because every row needs its key and Unicode normalisation is slow. */
+  private getProjectKey({ clientName, projectName }: EntryCsvRow): string {
+    const keysByName = getOrCreate(this.projectKeys, clientName, () => new Map<string, string>());
+    return getOrCreate(keysByName, projectName, () =>
+      getNameKey(JSON.stringify([clientName, projectName])),
+    );
   }
 
   private matchProject({ clientName, projectName }: EntryCsvRow): Project | null {
