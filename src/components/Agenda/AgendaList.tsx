@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 
 import type { AgendaDay } from '../../domain/agenda/buildAgenda';
 import type { TimeEntry } from '../../domain/documents/timeEntry';
@@ -29,7 +29,14 @@ interface AgendaListProps {
 const getItemKey = ({ day, entry }: AgendaListItem) => `${day.isoDate}/${entry?.id ?? ''}`;
 const getItemType = ({ entry }: AgendaListItem) => (entry ? 'entry' : 'heading');
 
-export function AgendaList({ days, query, selection, footer, onEndReached }: AgendaListProps) {
+/** Memoised, so that a keystroke shows in the search field before the list does any work. */
+export const AgendaList = memo(function AgendaList({
+  days,
+  query,
+  selection,
+  footer,
+  onEndReached,
+}: AgendaListProps) {
   const listRef = useRef<FlashListRef<AgendaListItem>>(null);
   const items = useMemo<AgendaListItem[]>(
     () => days.flatMap((day) => [{ day }, ...day.entries.map((entry) => ({ day, entry }))]),
@@ -75,4 +82,4 @@ export function AgendaList({ days, query, selection, footer, onEndReached }: Age
       keyboardDismissMode="on-drag"
     />
   );
-}
+});
