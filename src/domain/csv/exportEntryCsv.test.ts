@@ -34,6 +34,21 @@ test('exportEntryCsv writes a byte order mark, UTC offsets, seconds and amounts'
   ]);
 });
 
+test.each([
+  ['Client', 'Northwind'],
+  ['Project', 'Website'],
+  ['Amount', '90.00'],
+])('exportEntryCsv writes the %s of an entry on a deleted project', async (header, expected) => {
+  const { store } = await createTestStore({
+    clients: [buildClient({ deleted_at: 5 })],
+    projects: [buildProject({ client_id: 'client1', deleted_at: 5 })],
+    rates: [buildRate('project1', 90, { deleted_at: 5 })],
+    timeEntries: [buildEntry({ project_id: 'project1' })],
+  });
+
+  expect(readCsvColumn(exportCsvText(store), header)).toEqual([expected]);
+});
+
 test('exportEntryCsv writes semicolons and decimal commas for spreadsheets that expect them', async () => {
   const text = await exportEntries([buildEntry({ project_id: 'project1' })], {
     hasDecimalComma: true,

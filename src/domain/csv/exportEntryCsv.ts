@@ -44,11 +44,11 @@ interface ExportOptions extends EntryScope {
 
 function listEntryCells(entry: FinishedEntry, segment: TimeRange, source: ReportSource): string[] {
   const { tables } = source;
-  const project = tables.projects.get(entry.project_id);
+  const project = tables.projects.getIncludingTombstone(entry.project_id);
   return [
     // The date on this device, as in the report.
     formatTimestampCell(segment.start, getUtcOffsetMinutes(segment.start)).slice(0, 10),
-    tables.clients.get(project?.client_id ?? null)?.name ?? '',
+    tables.clients.getIncludingTombstone(project?.client_id ?? null)?.name ?? '',
     project?.name ?? '',
     tables.todos.get(entry.task_id)?.title ?? '',
     entry.description,
