@@ -15,7 +15,8 @@ const config: ExpoConfig = {
   version,
   orientation,
   userInterfaceStyle,
-  web: { favicon: '../assets/favicon.png' },
+  // Expo resolves a relative path against the working directory.
+  web: { favicon: require.resolve('../assets/favicon.png') },
 };
 
 export default config;

@@ -1,4 +1,4 @@
-import { readFileSync, readdirSync } from 'node:fs';
+import { copyFileSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { build } from 'esbuild';
@@ -17,6 +17,16 @@ const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x
 async function buildFunctions(): Promise<string[]> {
   const { metafile } = await build(FUNCTIONS_BUNDLE);
   return Object.keys(metafile.inputs);
+}
+
+/** A deployment uploads only functions/, so it gets the root lockfile, pruned to its dependencies. */
+async function writeFunctionsLockfile(): Promise<void> {
+  copyFileSync('package-lock.json', 'functions/package-lock.json');
+  await runCommand('npm', [
+    'install',
+    ...['--prefix', 'functions'],
+    ...['--package-lock-only', '--offline', '--ignore-scripts', '--no-audit', '--no-fund'],
+  ]);
 }
 
 /** Bundles the app for every platform, and returns the paths of its sources. */
@@ -43,5 +53,6 @@ void runScript(async () => {
   if (developmentSources.size > 0) {
     throw new SetupError(`A production bundle contains ${[...developmentSources].join(', ')}`);
   }
+  await writeFunctionsLockfile();
   console.log('No bundle in dist or functions/lib contains development or test code.');
 });
