@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { EXPECTED_LOG_PATTERNS } from '../test/integration/expectedLogPatterns';
 import { runCommand } from './support/commands';
 import {
   EMULATOR_ENVIRONMENT,
@@ -16,7 +17,12 @@ void runScript(async () => {
   const names = z.array(z.enum(EMULATOR_NAMES)).safeParse(emulatorList?.split(',')).data;
   if (!names || !command) throw new SetupError(USAGE);
 
-  await runWithEmulators({ names, functionsEnvironment: NO_MODEL_ENVIRONMENT }, () =>
-    runCommand(command, commandArguments, EMULATOR_ENVIRONMENT),
+  await runWithEmulators(
+    {
+      names,
+      functionsEnvironment: NO_MODEL_ENVIRONMENT,
+      expectedLogPatterns: EXPECTED_LOG_PATTERNS,
+    },
+    () => runCommand(command, commandArguments, EMULATOR_ENVIRONMENT),
   );
 });

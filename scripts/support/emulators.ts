@@ -38,14 +38,17 @@ interface EmulatorOptions {
   /** Data is imported from this directory at the start, and exported to it at the end. */
   dataDirectory?: string;
   functionsEnvironment?: Environment;
+  /** Lines that `task` provokes on purpose, which are not printed. */
+  expectedLogPatterns?: readonly RegExp[];
 }
 
 /** Prints the CLI's `output`, and resolves when it reports that every emulator is ready. */
-function forwardOutput(output: Readable): Promise<void> {
+function forwardOutput(output: Readable, expectedLogPatterns: readonly RegExp[]): Promise<void> {
   return new Promise((resolve) => {
     createInterface(output).on('line', (line) => {
       if (line.includes(READY_TEXT)) resolve();
-      if (!isRoutineLogLine(line)) console.error(line);
+      const isExpected = expectedLogPatterns.some((pattern) => pattern.test(line));
+      if (!isExpected && !isRoutineLogLine(line)) console.error(line);
     });
   });
 }
@@ -57,6 +60,7 @@ export async function runWithEmulators<T>(
     configPath = 'firebase.dev.json',
     dataDirectory,
     functionsEnvironment,
+    expectedLogPatterns = [],
   }: EmulatorOptions,
   task: () => Promise<T>,
 ): Promise<T> {
@@ -94,7 +98,7 @@ export async function runWithEmulators<T>(
   // An uncaught exception skips `finally`, and would leave the ports in use.
   process.once('exit', () => cli.kill('SIGINT'));
   try {
-    await Promise.race([forwardOutput(cli.stdout), exit]);
+    await Promise.race([forwardOutput(cli.stdout, expectedLogPatterns), exit]);
     if (cli.exitCode !== null || cli.signalCode !== null) {
       throw new SetupError('The emulators did not start; see firebase-debug.log.');
     }

@@ -6,6 +6,11 @@ const ROUTINE_LINE_PATTERNS = [
   /[┌│├└]|Emulator Hub|reserved ports|^Issues\?/,
   // The configuration turns it off.
   /Emulator UI is not starting/,
+  // Notices about a supported setup: no network, Java 17, any Node version, a preinstalled emulator.
+  /Unable to fetch the CLI MOTD/,
+  /drop support for Java version < 21 soon in firebase-tools@15/,
+  /Your requested "node" version .* Using node@\d+ from host/,
+  /Env variable override detected\. Using firestore emulator/,
   // Logged for every callable request.
   /"severity":"DEBUG"/,
 ];
