@@ -14,8 +14,16 @@ function getToastRegion() {
   return screen.UNSAFE_getByType(ToastHost).findByType('View');
 }
 
-test('a toast on a tab stays clear of the tab bar and the floating buttons', async () => {
+test('a toast on a tab stays clear of the tab bar', async () => {
   await showToast();
+
+  expect(getToastRegion()).toHaveStyle({ bottom: 76, right: 16 });
+});
+
+test('a toast on the timeline stays clear of the floating buttons', async () => {
+  await showToast();
+
+  await openTab('Timeline');
 
   expect(getToastRegion()).toHaveStyle({ bottom: 76, right: 88 });
 });
@@ -34,4 +42,13 @@ test("a toast moves to the top, clear of a sheet's actions", async () => {
   await navigateTo('ProjectEditor', {});
 
   expect(getToastRegion()).toHaveStyle({ top: 8 });
+});
+
+test("a toast leaves a tall sheet's Close button uncovered", async () => {
+  await showToast();
+
+  await navigateTo('ProjectEditor', {});
+
+  const [, column] = getToastRegion().findAllByType('View');
+  expect(column).toHaveStyle({ paddingRight: 44 });
 });

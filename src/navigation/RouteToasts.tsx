@@ -4,7 +4,9 @@ import { ToastHost, type ToastBackdrop } from '../components/App/ToastHost';
 import { navigationRef, subscribeToRoutes } from './navigationRef';
 
 function getBackdrop(): ToastBackdrop {
-  if (!navigationRef.isReady() || navigationRef.getRootState()?.index === 0) return 'tabs';
+  if (!navigationRef.isReady() || navigationRef.getCurrentRoute()?.name === 'Timeline')
+    return 'timeline';
+  if (navigationRef.getRootState()?.index === 0) return 'tab';
   return 'presentation' in (navigationRef.getCurrentOptions() ?? {}) ? 'sheet' : 'screen';
 }
 

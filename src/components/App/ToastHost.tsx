@@ -10,6 +10,7 @@ import type { VisibleToast } from '../../store/createToastStore';
 import {
   MAIN_ACTION_SIZE,
   MAX_SHEET_WIDTH,
+  MIN_TOUCH_SIZE,
   SIDEBAR_WIDTH,
   SPACING,
   TAB_BAR_HEIGHT,
@@ -20,7 +21,7 @@ import { Toast } from '../UI/Toast';
 const TOAST_DURATION_MS = 7000;
 
 /** The kind of route under the toasts. */
-export type ToastBackdrop = 'tabs' | 'screen' | 'sheet';
+export type ToastBackdrop = 'timeline' | 'tab' | 'screen' | 'sheet';
 
 interface ToastHostProps {
   backdrop: ToastBackdrop;
@@ -35,20 +36,18 @@ export function ToastHost({ backdrop }: ToastHostProps) {
 
   const left = (isWide ? SIDEBAR_WIDTH : 0) + SPACING.lg;
   const tabBarHeight = isWide ? 0 : TAB_BAR_HEIGHT;
-  // Clear of the keyboard, of the floating buttons on a tab, and of the pinned actions of a sheet.
+  const tabBottom = Math.max(bottom + tabBarHeight, keyboardHeight) + SPACING.xl;
+  // Clear of the keyboard, of the timeline's floating buttons, and of the pinned actions of a sheet.
   const position = {
-    tabs: {
-      left,
-      bottom: Math.max(bottom + tabBarHeight, keyboardHeight) + SPACING.xl,
-      right: MAIN_ACTION_SIZE + SPACING.xxxl,
-    },
+    timeline: { left, bottom: tabBottom, right: MAIN_ACTION_SIZE + SPACING.xxxl },
+    tab: { left, bottom: tabBottom },
     screen: { left, bottom: Math.max(bottom, keyboardHeight) + SPACING.xl },
     sheet: { top: top + SPACING.sm },
   }[backdrop];
 
   const region = (
     <View testID="toasts" style={[styles.region, position]}>
-      <View style={styles.column}>
+      <View style={[styles.column, backdrop === 'sheet' && styles.sheetColumn]}>
         {toasts.map((toast) => (
           <TimedToast key={toast.id} toast={toast} onDismiss={dismissToast} />
         ))}
@@ -100,4 +99,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   column: { width: '100%', maxWidth: MAX_SHEET_WIDTH, gap: SPACING.sm, pointerEvents: 'box-none' },
+  // Undo would otherwise cover the Close button of a tall sheet.
+  sheetColumn: { paddingRight: MIN_TOUCH_SIZE },
 });
