@@ -74,6 +74,7 @@ export function useRewriteBatch(entryIds: readonly string[]) {
     if (!isOnline) cancelRequests();
   }, [isOnline, cancelRequests]);
 
+  /** Resolves to the number of `proposals` that were saved. */
   async function acceptProposals(proposals: readonly { item: RewriteBatchItem; text: string }[]) {
     const replacements = [];
     for (const { item, text } of proposals) {
@@ -87,9 +88,10 @@ export function useRewriteBatch(entryIds: readonly string[]) {
         replacements.push(replacement);
       else setOutcome(item.entryId, { status: 'outdated' });
     }
-    if (!(await applyChanges(replacements.map(buildDescriptionChange)))) return;
+    if (!(await applyChanges(replacements.map(buildDescriptionChange)))) return 0;
     for (const { entryId, newText } of replacements)
       setOutcome(entryId, { status: 'accepted', text: newText });
+    return replacements.length;
   }
 
   return { items, isPaused, startRequests, cancelRequests, acceptProposals };

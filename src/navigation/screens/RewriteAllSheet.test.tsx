@@ -19,12 +19,29 @@ describe('Rewrite all', () => {
     fireEvent.press(screen.getAllByRole('button', { name: 'Accept' })[0]);
     await advanceTime();
     await pressButton('Accept all');
-    await pressButton('Done');
     expect(listDescriptions()).toEqual([PROPOSAL, PROPOSAL]);
 
     await pressButton('Undo');
 
     expect(listDescriptions()).toEqual(['fix nav', 'call']);
+  });
+
+  test('Accept all closes the sheet when no note remains', async () => {
+    await renderWithNotes(['fix nav', 'call']);
+    await openBatch();
+
+    await pressButton('Accept all');
+
+    expect(screen.queryByRole('heading', { name: 'Rewrite all' })).toBeNull();
+  });
+
+  test('Accept all keeps the sheet open when a proposal needs review', async () => {
+    await renderWithNotes(['fix PROJ-12', 'call']);
+    await openBatch();
+
+    await pressButton('Accept all');
+
+    expect(screen.getByRole('heading', { name: 'Rewrite all' })).toBeOnTheScreen();
   });
 
   test('Accept all leaves out a proposal that changes a fact', async () => {

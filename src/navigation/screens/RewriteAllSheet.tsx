@@ -29,6 +29,11 @@ export function RewriteAllSheet({ route, navigation }: RootScreenProps<'RewriteA
     if (text !== undefined) await acceptProposals([{ item, text }]);
   }
 
+  async function handleAcceptAll() {
+    const remainingCount = items.filter(({ outcome }) => outcome.status !== 'accepted').length;
+    if ((await acceptProposals(matchingProposals)) === remainingCount) sendReply();
+  }
+
   const footer = (
     <>
       {mismatchedCount > 0 && (
@@ -40,7 +45,7 @@ export function RewriteAllSheet({ route, navigation }: RootScreenProps<'RewriteA
         <Button
           label={t('rewriteAll.acceptAll')}
           isDisabled={matchingProposals.length === 0}
-          onPress={() => acceptProposals(matchingProposals)}
+          onPress={handleAcceptAll}
         />
       ) : (
         <Button label={t('common.done')} onPress={() => sendReply()} />
