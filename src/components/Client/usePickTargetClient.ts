@@ -8,6 +8,10 @@ import { useAppStoreApi } from '../../hooks/useAppStore';
 import { useToast } from '../../hooks/useToast';
 import { usePickClient } from './usePickClient';
 
+export function getMoveTitleKey(project: Project | undefined) {
+  return project?.client_id ? 'projectActions.moveToClient' : 'projectActions.assignToClient';
+}
+
 /**
  * Returns a function that asks where to move `projects`, which share one client. It resolves to the
  * changes of that move, or to undefined on dismissal or when a name is taken there.
@@ -22,7 +26,7 @@ export function usePickTargetClient() {
     projects: readonly Project[],
   ): Promise<{ changes: Change[]; targetName: string } | undefined> => {
     const target = await pickClient({
-      title: t('projectActions.moveToClient'),
+      title: t(getMoveTitleKey(projects[0])),
       excludedClientId: projects[0]?.client_id,
     });
     if (target === undefined) return undefined;

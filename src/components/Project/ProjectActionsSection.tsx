@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Project } from '../../domain/documents/project';
+import { getMoveTitleKey } from '../Client/usePickTargetClient';
 import { ShareDashboardRow } from '../Dashboard/ShareDashboardRow';
 import { ListRow } from '../UI/ListRow';
 import { SectionHeading } from '../UI/SectionHeading';
@@ -22,7 +23,7 @@ export function ProjectActionsSection({ project }: ProjectActionsSectionProps) {
       <ShareDashboardRow projectId={project.id} />
       <ListRow
         icon="briefcase-outline"
-        title={t('projectActions.moveToClient')}
+        title={t(getMoveTitleKey(project))}
         onPress={actions.moveToClient}
       />
       <ListRow

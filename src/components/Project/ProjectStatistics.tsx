@@ -9,13 +9,16 @@ import { MS_PER_HOUR } from '../../domain/time/units';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useClock';
 import { usePricing } from '../../hooks/usePricing';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatDate } from '../../locales/dateFormats';
 import { selectIsAdmin } from '../../store/selectors';
 import { getProjectShades } from '../../theme/projectColors';
 import { useTheme } from '../../theme/useTheme';
+import { useIsRateMissing } from '../Rate/useIsRateMissing';
 import { BarChart } from '../UI/BarChart';
 import { Card } from '../UI/Card';
 import { FigureGrid } from '../UI/FigureGrid';
+import { Notice } from '../UI/Notice';
 import { BudgetCard } from './BudgetCard';
 import { formatProjectFigures } from './formatProjectFigures';
 
@@ -28,6 +31,8 @@ interface ProjectStatisticsProps {
 export function ProjectStatistics({ project, entries }: ProjectStatisticsProps) {
   const { t } = useTranslation();
   const { scheme } = useTheme();
+  const navigation = useRootNavigation();
+  const isRateMissing = useIsRateMissing();
   const today = useToday();
   const pricing = usePricing();
   const isAdmin = useAppStore(selectIsAdmin);
@@ -43,6 +48,16 @@ export function ProjectStatistics({ project, entries }: ProjectStatisticsProps) 
 
   return (
     <>
+      {isRateMissing(project) && (
+        <Notice
+          icon="pricetag-outline"
+          message={t('rate.missing')}
+          action={{
+            label: t('rate.set'),
+            onPress: () => navigation.navigate('NewRate', { subjectId: project.id }),
+          }}
+        />
+      )}
       {isAdmin && budget && <BudgetCard budget={budget} entries={entries} />}
       <FigureGrid
         figures={[

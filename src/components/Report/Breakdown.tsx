@@ -13,6 +13,7 @@ import { getProjectShades } from '../../theme/projectColors';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import type { ReportParams } from '../../types/mainTabRoutes';
+import { useIsRateMissing } from '../Rate/useIsRateMissing';
 import { ChoiceChips } from '../UI/ChoiceChips';
 import { SectionHeading } from '../UI/SectionHeading';
 import { BreakdownRow } from './BreakdownRow';
@@ -35,7 +36,7 @@ function listRows(state: DocumentState, report: Report, grouping: Grouping) {
       totals: group.totals,
       name: getFilterLabel(state, `${grouping}Id`, id),
       clientName: project && state.tables.clients.get(project.client_id)?.name,
-      color: project?.color,
+      project,
     };
   });
 }
@@ -45,6 +46,7 @@ export function Breakdown({ report, onOpenEntries }: BreakdownProps) {
   const { scheme } = useTheme();
   const isAdmin = useAppStore(selectIsAdmin);
   const currency = useAppStore((state) => state.workspace.currency);
+  const isRateMissing = useIsRateMissing();
   const [grouping, setGrouping] = useState<Grouping>('project');
   const rows = useDerivedState(
     useCallback((state) => listRows(state, report, grouping), [report, grouping]),
@@ -61,18 +63,21 @@ export function Breakdown({ report, onOpenEntries }: BreakdownProps) {
       />
       <PagedList
         items={rows}
-        renderItem={({ id, totals, name, clientName, color }) => (
+        renderItem={({ id, totals, name, clientName, project }) => (
           <BreakdownRow
             key={id}
             title={name}
             subtitle={joinDetails([
               clientName,
+              project && isRateMissing(project) && t('report.noRate'),
               isAdmin && totals.isProvisional && t('report.provisional'),
             ])}
             workMs={totals.workMs}
             maxMs={report.total.workMs}
             amountText={isAdmin ? formatMoney(totals.revenue, currency) : undefined}
-            barColor={grouping === 'project' ? getProjectShades(color, scheme).solid : undefined}
+            barColor={
+              grouping === 'project' ? getProjectShades(project?.color, scheme).solid : undefined
+            }
             onPress={() =>
               onOpenEntries(grouping === 'project' ? { projectId: id } : { clientId: id })
             }

@@ -54,6 +54,12 @@ export function resolveRate(
   return { amount: 0, source: 'none' };
 }
 
+/** Returns whether `project` is billed by the hour and has no rate at `timestamp`, not even 0. */
+export function isRateMissing(pricing: Pricing, project: Project, timestamp: number): boolean {
+  const isBilledHourly = project.billable && project.billing === 'hourly';
+  return isBilledHourly && resolveRate(pricing, project.id, timestamp).source === 'none';
+}
+
 export function getFixedPrice(pricing: Pricing, projectId: string): ExactAmount {
   const price = getRateFields(pricing, projectId).fixed_price ?? 0;
   return convertToExactAmount(price, pricing.workspace.currency);

@@ -96,6 +96,30 @@ describe('figures', () => {
   });
 });
 
+describe('a missing rate', () => {
+  test('Set rate gives the tracked time a value', async () => {
+    await openProject({ rates: [] });
+
+    await pressButton('Set rate');
+    await typeText('Hourly rate', '100');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Revenue, €300.00')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['an inherited rate', {}],
+    ['a rate of 0', { rates: [buildRate('project1', 0)] }],
+    ['a non-billable project', { rates: [], projects: [{ ...PROJECT, billable: false }] }],
+    ['a fixed-price project', { rates: [], projects: [{ ...PROJECT, billing: 'fixed' }] }],
+    ['a member', { rates: [], role: 'member' }],
+  ])('is not reported for %s', async (_case, overrides) => {
+    await openProject(overrides);
+
+    expect(screen.queryByRole('button', { name: 'Set rate' })).toBeNull();
+  });
+});
+
 describe('editing', () => {
   test('an inherited rate names its client', async () => {
     await openProject();

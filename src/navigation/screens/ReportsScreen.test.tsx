@@ -290,3 +290,11 @@ describe('break rule', () => {
     expect(screen.getByText('Enter hours from 0 to 24')).toBeOnTheScreen();
   });
 });
+
+test('the breakdown marks a project that has no rate', async () => {
+  await renderApp({ ...HOURLY_WORK, rates: [] });
+
+  await openTab('Reports');
+
+  expect(screen.getByText('Northwind · No rate')).toBeOnTheScreen();
+});
