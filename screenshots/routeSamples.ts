@@ -86,7 +86,7 @@ const STACK_PARAMS: Omit<RootRoutes, 'Main'> = {
 
   Workspaces: undefined,
   NewWorkspace: {},
-  RenameWorkspace: undefined,
+  RenameWorkspace: {},
   Team: undefined,
   TeamMember: { userId: TEAMMATE.user_id },
   InviteMember: undefined,

@@ -4,7 +4,7 @@ import type { PromptParams } from './prompt';
 export type TeamRoutes = {
   Workspaces: undefined;
   NewWorkspace: PromptParams;
-  RenameWorkspace: undefined;
+  RenameWorkspace: PromptParams & { isForInvitation?: boolean };
   Team: undefined;
   TeamMember: { userId: string };
   InviteMember: undefined;
@@ -13,4 +13,5 @@ export type TeamRoutes = {
 
 export type TeamResults = {
   NewWorkspace: Membership;
+  RenameWorkspace: true;
 };

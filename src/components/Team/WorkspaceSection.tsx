@@ -49,7 +49,7 @@ export function WorkspaceSection() {
         <ListRow
           icon="create-outline"
           title={t('workspaces.rename')}
-          onPress={() => navigation.navigate('RenameWorkspace')}
+          onPress={() => navigation.navigate('RenameWorkspace', {})}
         />
       ) : (
         <LeaveWorkspaceRow />

@@ -24,9 +24,28 @@ describe('the Team screen', () => {
   async function sendInvitation(email) {
     await navigateTo('Team');
     await pressButton('Invite someone');
+    await typeText('Name', 'Atelier');
+    await answerPrompt('Save');
     await typeText('E-mail', email);
     await pressButton('Send invitation');
   }
+
+  test('the first invitation replaces the default workspace name', async () => {
+    const { getOpenName } = await renderTeamApp({ inviteMember: mockReply({ status: 'sent' }) });
+
+    await sendInvitation('kim@example.com');
+
+    expect(getOpenName()).toBe('Atelier');
+  });
+
+  test('a later invitation does not ask for a name', async () => {
+    await renderTeamApp({ inviteMember: mockReply({ status: 'sent' }) });
+    await sendInvitation('kim@example.com');
+
+    await pressButton('Invite someone');
+
+    expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
+  });
 
   test('invites a normalised address as a member by default', async () => {
     const inviteMember = mockReply({ status: 'sent' });

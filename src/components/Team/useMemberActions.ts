@@ -70,7 +70,10 @@ export function useMemberActions() {
     const email = member.invite_email;
     const isConfirmed = await confirm({
       title: t('teamMember.removeTitle'),
-      message: t('teamMember.removeMessage', { email }),
+      message: t(
+        member.role === 'admin' ? 'teamMember.removeAdminMessage' : 'teamMember.removeMessage',
+        { email },
+      ),
       confirmLabel: t('teamMember.removeConfirm'),
       isDestructive: true,
     });

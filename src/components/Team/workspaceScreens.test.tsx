@@ -41,7 +41,7 @@ async function selectWorkspace(name) {
 }
 
 async function renameWorkspace(name) {
-  await navigateTo('RenameWorkspace');
+  await navigateTo('RenameWorkspace', {});
   await typeText('Name', name);
   await pressButton('Save');
 }

@@ -50,7 +50,6 @@ export const STACK_PATHS: Record<StackRouteName, ScreenPath | null> = {
   ProjectMembers: null,
   RateCorrection: null,
   RateHistory: null,
-  RenameWorkspace: null,
   SplitEntry: null,
   Timer: null,
   TodoEditor: null,

@@ -6,14 +6,16 @@ import { TextField } from '../../components/UI/TextField';
 import { buildWorkspaceRename, workspaceNameFormSchema } from '../../domain/teams/workspaceName';
 import { useApplyChanges } from '../../hooks/useApplyChanges';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useCloseRoute } from '../../hooks/useCloseRoute';
+import { usePromptReply } from '../../hooks/usePrompt';
 import { useSheetForm } from '../../hooks/useSheetForm';
+import type { RootScreenProps } from '../../types/routes';
 
-export function RenameWorkspaceSheet() {
+export function RenameWorkspaceSheet({ route }: RootScreenProps<'RenameWorkspace'>) {
   const { t } = useTranslation();
+  const { isForInvitation } = route.params;
   const workspace = useAppStore((state) => state.workspace);
   const applyChanges = useApplyChanges();
-  const closeRoute = useCloseRoute();
+  const sendReply = usePromptReply(route);
   const form = useSheetForm({
     schema: workspaceNameFormSchema,
     getInitialValues: () => ({ name: workspace.name }),
@@ -21,17 +23,18 @@ export function RenameWorkspaceSheet() {
       applyChanges([buildWorkspaceRename(workspace.id, editedFields)], {
         undoMessage: t('workspaces.renamed'),
       }),
-    onSaved: closeRoute,
+    onSaved: () => sendReply(true),
   });
 
   return (
     <Sheet
-      title={t('workspaces.rename')}
-      onClose={closeRoute}
+      title={t(isForInvitation ? 'workspaces.nameTeam' : 'workspaces.rename')}
+      onClose={() => sendReply()}
       footer={<Button label={t('common.save')} onPress={form.submitForm} />}
     >
       <TextField
         label={t('workspaces.name')}
+        hint={isForInvitation ? t('workspaces.nameTeamHint') : undefined}
         autoFocus
         selectTextOnFocus
         autoCapitalize="words"

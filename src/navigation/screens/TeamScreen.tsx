@@ -9,7 +9,8 @@ import { ScrollBody } from '../../components/UI/ScrollBody';
 import { listActiveMembers } from '../../domain/teams/members';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useHasFeature, useRequireFeature } from '../../hooks/useFeature';
-import { selectIsAdmin } from '../../store/selectors';
+import { usePrompt } from '../../hooks/usePrompt';
+import { selectIsAdmin, selectIsOwner } from '../../store/selectors';
 import type { RootScreenProps } from '../../types/routes';
 
 export function TeamScreen({ navigation }: RootScreenProps<'Team'>) {
@@ -18,9 +19,16 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>) {
   const hasTeamPlan = useHasFeature('members');
   const requireFeature = useRequireFeature();
   const members = listActiveMembers(useAppStore((state) => state.tables.members.list()));
+  const openPrompt = usePrompt();
+  // Every invitee already has a workspace of the default name. Only the owner can rename this one.
+  const needsName = useAppStore(
+    (state) => selectIsOwner(state) && state.workspace.name === t('session.personalWorkspaceName'),
+  );
 
   async function handleInvite() {
-    if (await requireFeature('members')) navigation.navigate('InviteMember');
+    if (!(await requireFeature('members'))) return;
+    if (needsName && !(await openPrompt('RenameWorkspace', { isForInvitation: true }))) return;
+    navigation.navigate('InviteMember');
   }
 
   if (!isAdmin) return <EmptyPlaceholder icon="people-outline" title={t('team.adminsOnly')} />;
