@@ -21,8 +21,10 @@ export function* readRecords(text: string, delimiter: string): Generator<CsvReco
 
   while (startIndex < text.length) {
     const records: CsvRecord[] = [];
-    // The parser drops one leading byte order mark; supplying it keeps its cursor aligned.
-    Papa.parse<string[]>(Papa.BYTE_ORDER_MARK + text.slice(startIndex, startIndex + chunkLength), {
+    const chunk = text.slice(startIndex, startIndex + chunkLength);
+    // The parser drops one leading byte order mark; doubling it keeps its cursor aligned.
+    const prefix = chunk.startsWith(Papa.BYTE_ORDER_MARK) ? Papa.BYTE_ORDER_MARK : '';
+    Papa.parse<string[]>(prefix + chunk, {
       delimiter,
       newline,
       step: ({ data, errors, meta }) => {

@@ -37,5 +37,6 @@ export function isFinishedEntry(entry: TimeEntry): entry is FinishedEntry {
 
 /** The security rules require the `userId` prefix. `suffix` is unique among that user's entries. */
 export function getEntryId(userId: string, suffix: string): string {
-  return `${userId}_${suffix}`;
+  // Unlike concatenation, join gives one flat string, and an import holds an id for each row.
+  return [userId, suffix].join('_');
 }
