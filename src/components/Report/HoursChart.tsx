@@ -11,6 +11,7 @@ import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { ColorDot } from '../UI/ColorDot';
 import { Typography } from '../UI/Typography';
+import { getFilterLabel } from './filterOptions';
 import { ReportChart } from './ReportChart';
 
 /** More colours than this in one bar cannot be told apart. */
@@ -20,10 +21,11 @@ interface HoursChartProps {
   report: Report;
 }
 
-function listSeries({ tables }: DocumentState, report: Report) {
-  return listProjectSeries(report, tables, MAX_PROJECT_COUNT).map((series) => ({
+function listSeries(state: DocumentState, report: Report) {
+  return listProjectSeries(report, state.tables, MAX_PROJECT_COUNT).map((series) => ({
     ...series,
-    project: tables.projects.get(series.projectId),
+    project: state.tables.projects.get(series.projectId),
+    name: series.projectId === null ? null : getFilterLabel(state, 'projectId', series.projectId),
   }));
 }
 
@@ -46,7 +48,7 @@ export function HoursChart({ report }: HoursChartProps) {
       })}
       legend={
         <View aria-hidden style={styles.legend}>
-          {series.map(({ projectId, project }) => (
+          {series.map(({ projectId, project, name }) => (
             <View key={projectId} style={styles.legendItem}>
               <ColorDot color={project?.color} />
               <Typography
@@ -55,7 +57,7 @@ export function HoursChart({ report }: HoursChartProps) {
                 numberOfLines={1}
                 style={styles.name}
               >
-                {project?.name ?? t('report.otherWork')}
+                {name ?? t('report.otherWork')}
               </Typography>
             </View>
           ))}

@@ -159,6 +159,12 @@ describe('Reports', () => {
     expect(screen.getAllByText(/^Phase/)[0]).toHaveTextContent('Phase 2');
   });
 
+  test("the chart's legend names a deleted project as the breakdown does", async () => {
+    await openReports({ ...HOURLY_WORK, projects: [buildProject({ deleted_at: 5 })] });
+
+    expect(screen.getAllByText('Deleted project', { includeHiddenElements: true })).toHaveLength(2);
+  });
+
   test('an admin filters by member', async () => {
     await openReports(TEAM);
 
@@ -265,6 +271,30 @@ describe('Analytics', () => {
 
     expect(screen.getByLabelText('Hours, 2:30')).toBeOnTheScreen();
     expect(screen.queryAllByText(/€|revenue/i)).toEqual([]);
+  });
+});
+
+describe("a member who opens a link with a colleague's userId", () => {
+  const params = { userId: 'user2' };
+
+  beforeEach(() => renderApp({ ...TEAM, role: 'member' }));
+
+  test('sees their own hours in Reports', async () => {
+    await openTab('Reports', params);
+
+    expect(screen.getByLabelText('Hours, 1:00')).toBeOnTheScreen();
+  });
+
+  test('sees their own hours in Analytics', async () => {
+    await navigateTo('Analytics', params);
+
+    expect(screen.getByLabelText('Hours, 1:00')).toBeOnTheScreen();
+  });
+
+  test("sees none of the colleague's entries", async () => {
+    await navigateTo('ReportEntries', params);
+
+    expect(screen.queryByText('workshop')).toBeNull();
   });
 });
 
