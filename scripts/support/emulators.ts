@@ -38,7 +38,7 @@ interface EmulatorOptions {
   /** Data is imported from this directory at the start, and exported to it at the end. */
   dataDirectory?: string;
   functionsEnvironment?: Environment;
-  /** Lines that `task` provokes on purpose, which are not printed. */
+  /** Lines that `task` triggers on purpose, which are not printed. */
   expectedLogPatterns?: readonly RegExp[];
 }
 

@@ -1,4 +1,4 @@
-/** What the functions log for the failures that these tests provoke. Any other warning is printed. */
+/** What the functions log for the failures that these tests trigger. Any other warning is printed. */
 export const EXPECTED_LOG_PATTERNS = [
   // dashboards.test.ts stores a dashboard whose `widgets` is null.
   /getDashboard failed .* Cannot read properties of null \(reading 'some'\)/,
