@@ -6,6 +6,7 @@ import { PHONE_CONTEXT, getChromiumOptions } from '../scripts/support/chromium';
 import { SetupError, runScript } from '../scripts/support/runScript';
 import { exportWebBuild, serveWebBuild } from '../scripts/support/webBuild';
 import { TEST_NOW } from '../test/support/documents';
+import { OVERVIEW_ROUTE_NAMES, composeOverview } from './composeOverview';
 import { SIGNED_IN_ROUTE_NAMES, SIGNED_OUT_BUTTONS } from './routeSamples';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
@@ -16,10 +17,13 @@ const ROUTE_NAMES = ['SignIn', ...Object.keys(SIGNED_OUT_BUTTONS), ...SIGNED_IN_
 
 type ColorScheme = (typeof COLOR_SCHEMES)[number];
 
-function parseOptions(): { routeNames: string[]; width: number } {
+function parseOptions(): { routeNames: string[]; width: number; isOverview: boolean } {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { width: { type: 'string', default: String(PHONE_CONTEXT.viewport.width) } },
+    options: {
+      width: { type: 'string', default: String(PHONE_CONTEXT.viewport.width) },
+      overview: { type: 'boolean', default: false },
+    },
   });
   const width = Number(values.width);
   if (!Number.isInteger(width) || width <= 0) {
@@ -29,7 +33,13 @@ function parseOptions(): { routeNames: string[]; width: number } {
   if (unknownName !== undefined) {
     throw new SetupError(`Unknown route ${unknownName}. Choose from: ${ROUTE_NAMES.join(', ')}`);
   }
-  return { routeNames: positionals.length > 0 ? positionals : ROUTE_NAMES, width };
+  const defaultNames = values.overview ? OVERVIEW_ROUTE_NAMES : ROUTE_NAMES;
+  const routeNames = positionals.length > 0 ? positionals : defaultNames;
+  return { routeNames, width, isOverview: values.overview };
+}
+
+function getScreenshotPath(name: string, width: number, colorScheme: ColorScheme): string {
+  return `${OUTPUT_DIRECTORY}/${name}-${width}-${colorScheme}.png`;
 }
 
 async function openPage(browser: Browser, url: string, colorScheme: ColorScheme, width: number) {
@@ -68,14 +78,14 @@ async function showRoute(page: Page, name: string): Promise<void> {
 }
 
 void runScript(async () => {
-  const { routeNames, width } = parseOptions();
+  const { routeNames, width, isOverview } = parseOptions();
   await exportWebBuild('screenshots', '--no-minify');
   const browser = await chromium.launch(getChromiumOptions());
 
   async function captureRoutes(url: string, colorScheme: ColorScheme): Promise<void> {
     const page = await openPage(browser, url, colorScheme, width);
     for (const name of routeNames) {
-      const path = `${OUTPUT_DIRECTORY}/${name}-${width}-${colorScheme}.png`;
+      const path = getScreenshotPath(name, width, colorScheme);
       await showRoute(page, name);
       await page.screenshot({ path });
       console.log(path);
@@ -86,6 +96,10 @@ void runScript(async () => {
     await serveWebBuild('screenshots', (url) =>
       Promise.all(COLOR_SCHEMES.map((colorScheme) => captureRoutes(url, colorScheme))),
     );
+    if (isOverview) {
+      const paths = routeNames.map((name) => getScreenshotPath(name, width, 'light'));
+      await composeOverview(browser, paths);
+    }
   } finally {
     await browser.close();
   }
