@@ -34,3 +34,12 @@ test('markDifferences marks the whole text when 2,000 characters all differ', ()
 
   expect(proposalSpans).toEqual([{ text: 'い'.repeat(2000), mark: 'changed' }]);
 });
+
+test('markDifferences leaves the spaces beside a mismatched fact unmarked', () => {
+  const { originalSpans } = markDifferences('fix NW-214 nav', 'Repaired navigation');
+
+  expect(originalSpans.filter((span) => span.mark === 'changed')).toEqual([
+    { text: 'fix', mark: 'changed' },
+    { text: 'nav', mark: 'changed' },
+  ]);
+});

@@ -54,7 +54,12 @@ function buildSpans(
 ): TextSpan[] {
   const marks = new Array<TextSpan['mark']>(text.length).fill('unchanged');
   for (const { start, end } of changes) marks.fill('changed', start, end);
-  for (const { start, end } of mismatches) marks.fill('mismatch', start, end);
+  for (const { start, end } of mismatches) {
+    marks.fill('mismatch', start, end);
+    // A struck-through space beside a fact reads as a hyphen or a minus sign.
+    if (text[start - 1] === ' ') marks[start - 1] = 'unchanged';
+    if (text[end] === ' ') marks[end] = 'unchanged';
+  }
 
   const spans: TextSpan[] = [];
   marks.forEach((mark, index) => {
