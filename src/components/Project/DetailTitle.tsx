@@ -33,7 +33,7 @@ export function DetailTitle({ name, stripeColor, editAction }: DetailTitleProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   stripe: { alignSelf: 'stretch', width: 6, marginVertical: SPACING.xs, borderRadius: RADII.pill },
-  name: { flex: 1, minWidth: 0 },
+  name: { flex: 1, minWidth: 0, alignSelf: 'center' },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useIsStackedLayout } from '../../theme/useIsStackedLayout';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
@@ -22,6 +23,7 @@ export function OptionRow({
   role = 'radio',
   onPress,
 }: OptionRowProps) {
+  const isStacked = useIsStackedLayout();
   return (
     <Touchable
       role={role}
@@ -32,7 +34,7 @@ export function OptionRow({
       <ListRow
         title={label}
         subtitle={description}
-        maxLineCount={2}
+        maxLineCount={isStacked ? 4 : 2}
         leading={leading}
         trailing={isSelected && <Icon name="checkmark" />}
       />

@@ -117,13 +117,13 @@ const useStyles = defineStyles((palette) => ({
   fullHeight: { flex: 1 },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
     paddingLeft: SPACING.xxl,
     paddingRight: SPACING.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, alignSelf: 'center' },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.xxl, paddingBottom: SPACING.lg },
   footer: {
     gap: SPACING.sm,
