@@ -34,7 +34,10 @@ interface TimelineGridProps {
 export function TimelineGrid(props: TimelineGridProps) {
   const { viewport, page, renderPage, onSwipe, dragGestures, children } = props;
   const { scrollView, scrollOffset, pixelsPerHour, width, height } = viewport;
-  const { scrollToOpening, markNextOpeningAsSwipe } = useOpeningScroll(viewport, page.range);
+  const { scrollToOpening, markNextOpeningAsSwipe, recordViewportHeight } = useOpeningScroll(
+    viewport,
+    page.range,
+  );
   const swipedIndexRef = useRef<number | null>(null);
   const isMeasuredRef = useRef(false);
 
@@ -66,6 +69,11 @@ export function TimelineGrid(props: TimelineGridProps) {
     scrollOffset.set(contentOffset.y);
   });
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    height.set(layout.height);
+    recordViewportHeight(layout.height);
+  }
+
   function handleContentSizeChange(contentWidth: number) {
     width.set(contentWidth);
     // A native scroll view limits a scroll to its content, which has no size before this event.
@@ -83,7 +91,7 @@ export function TimelineGrid(props: TimelineGridProps) {
       showsVerticalScrollIndicator={false}
       refreshControl={props.refreshControl}
       onScroll={handleScroll}
-      onLayout={(event: LayoutChangeEvent) => height.set(event.nativeEvent.layout.height)}
+      onLayout={handleLayout}
       onContentSizeChange={handleContentSizeChange}
     >
       <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -18,6 +18,8 @@ const ENTRY_TOP_MARGIN = 40;
 const MIN_VISIBLE_HEIGHT = 32;
 /** People log what they have done, so most of the screen shows the time before now. */
 const NOW_WINDOW_FRACTION = 0.42;
+/** Keeps now in view when notices or large text leave the grid little of the window. */
+const MAX_NOW_VIEWPORT_FRACTION = 0.7;
 
 /** Scrolls to now or to the first entry, once for each page that opens. `range` is the page's time. */
 export function useOpeningScroll(viewport: GridViewport, range: TimeRange) {
@@ -27,17 +29,23 @@ export function useOpeningScroll(viewport: GridViewport, range: TimeRange) {
   const isLoaded = useAppStore((state) => state.isRangeLoaded(range));
   const openedStartRef = useRef<number | null>(null);
   const isSwipeRef = useRef(false);
+  // On a phone, `height.get()` can return the old value directly after `height.set()`.
+  const measuredHeightRef = useRef<number | null>(null);
 
   const getY = (timeMs: number) => getYAfter(timeMs, pixelsPerHour.get());
 
   /** Returns the scroll offset that shows now, or the nearest of `entries` if that hides them all. */
   function getTodayOffset(entries: readonly TimeEntry[], nowClockTimeMs: number): number {
-    const topMargin = windowHeight * NOW_WINDOW_FRACTION;
+    const viewportHeight = measuredHeightRef.current ?? windowHeight;
+    const topMargin = Math.min(
+      windowHeight * NOW_WINDOW_FRACTION,
+      viewportHeight * MAX_NOW_VIEWPORT_FRACTION,
+    );
     const nowOffset = getY(nowClockTimeMs) - topMargin;
     const nearestY = getY(findNearestTrackedClockTimeMs(entries, Date.now()) ?? nowClockTimeMs);
     const isNearestVisible =
       nearestY >= nowOffset + MIN_VISIBLE_HEIGHT &&
-      nearestY <= nowOffset + height.get() - MIN_VISIBLE_HEIGHT;
+      nearestY <= nowOffset + viewportHeight - MIN_VISIBLE_HEIGHT;
     return isNearestVisible ? nowOffset : nearestY - topMargin;
   }
 
@@ -72,5 +80,14 @@ export function useOpeningScroll(viewport: GridViewport, range: TimeRange) {
     isSwipeRef.current = true;
   }
 
-  return { scrollToOpening, markNextOpeningAsSwipe };
+  /** Records `viewportHeight`. The first call corrects a scroll that assumed the window's height. */
+  function recordViewportHeight(viewportHeight: number) {
+    // A browser reports 0 for a hidden tab.
+    if (viewportHeight === 0) return;
+    const isFirstLayout = measuredHeightRef.current === null;
+    measuredHeightRef.current = viewportHeight;
+    if (isFirstLayout) scrollToOpening();
+  }
+
+  return { scrollToOpening, markNextOpeningAsSwipe, recordViewportHeight };
 }

@@ -5,6 +5,7 @@ import { buildEntry, parseTime } from '../../../test/support/documents';
 import { advanceTime, openTab, pressButton, renderApp } from '../../../test/support/renderApp';
 import {
   getGridPoint,
+  setViewportHeight,
   swipeGrid,
   swipeWeekStrip,
   tapGrid,
@@ -235,6 +236,14 @@ describe('choosing a day', () => {
       y: expect.closeTo(544, 0),
       animated: false,
     });
+  });
+
+  test('today opens with now inside a short viewport', async () => {
+    await renderApp();
+
+    setViewportHeight(200);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 964, animated: false });
   });
 
   test('today opens at the nearest entry when none is visible at now', async () => {
