@@ -63,18 +63,20 @@ export function SplitForm({ entry, onClose }: SplitFormProps) {
           onChange={(pickedTime) => setSplitTime(resolveSplitTime(entry, pickedTime))}
           containerStyle={styles.timeField}
         />
-        <IconButton
-          icon="remove-circle-outline"
-          label={t('timeline.splitSheet.earlier')}
-          isDisabled={!canSplitAt(entry, splitTime - SNAP_STEP_MS)}
-          onPress={() => setSplitTime(splitTime - SNAP_STEP_MS)}
-        />
-        <IconButton
-          icon="add-circle-outline"
-          label={t('timeline.splitSheet.later')}
-          isDisabled={!canSplitAt(entry, splitTime + SNAP_STEP_MS)}
-          onPress={() => setSplitTime(splitTime + SNAP_STEP_MS)}
-        />
+        <View style={styles.stepper}>
+          <IconButton
+            icon="remove-circle-outline"
+            label={t('timeline.splitSheet.earlier')}
+            isDisabled={!canSplitAt(entry, splitTime - SNAP_STEP_MS)}
+            onPress={() => setSplitTime(splitTime - SNAP_STEP_MS)}
+          />
+          <IconButton
+            icon="add-circle-outline"
+            label={t('timeline.splitSheet.later')}
+            isDisabled={!canSplitAt(entry, splitTime + SNAP_STEP_MS)}
+            onPress={() => setSplitTime(splitTime + SNAP_STEP_MS)}
+          />
+        </View>
       </View>
       {isValid ? (
         <>
@@ -104,5 +106,6 @@ function PartRow({ label, ...range }: TimeRange & { label: string }) {
 const styles = StyleSheet.create({
   timeRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
   timeField: { flex: 1 },
+  stepper: { flexDirection: 'row', gap: SPACING.xs, paddingBottom: SPACING.xs },
   partRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -14,8 +14,12 @@ import { Touchable } from '../UI/Touchable';
 import { Typography } from '../UI/Typography';
 import { ElapsedTime } from './ElapsedTime';
 
+interface RunningTimerBarProps {
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Shows the running timer, if there is one, and opens the timer sheet. */
-export function RunningTimerBar() {
+export function RunningTimerBar({ style }: RunningTimerBarProps) {
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const navigation = useRootNavigation();
@@ -31,7 +35,7 @@ export function RunningTimerBar() {
     <Touchable
       aria-label={t('timer.open', { name })}
       onPress={() => navigation.navigate('Timer')}
-      style={[styles.bar, { backgroundColor: shades.tint }]}
+      style={[styles.bar, { backgroundColor: shades.tint }, style]}
     >
       <ColorDot color={color} />
       <Typography

@@ -55,11 +55,12 @@ export function ProjectsScreen() {
         <ProjectList />
       )}
       {/* Below the list, so that starting a timer does not move the row under the finger. */}
-      <RunningTimerBar />
+      <RunningTimerBar style={styles.timerBar} />
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
   switcher: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  timerBar: { marginTop: SPACING.sm },
 });
