@@ -10,6 +10,7 @@ import { useToast } from '../../hooks/useToast';
 import { getAmountFormat } from '../../locales/moneyFormats';
 import { shareCsvFile } from '../../services/files/deviceFiles';
 import { runInTimeSlices } from '../../services/runInTimeSlices';
+import { waitForHistory } from '../../store/waitForHistory';
 
 function getFileName(filter?: ReportFilter): string {
   return filter
@@ -27,7 +28,7 @@ export function useCsvExport(filter?: ReportFilter) {
   async function exportCsv(): Promise<void> {
     setIsExporting(true);
     try {
-      await store.getState().loadHistory();
+      await waitForHistory(store);
       const { decimalSeparator } = getAmountFormat(store.getState().workspace.currency);
       const { text, rowCount } = await runInTimeSlices(
         exportEntryCsv(store.getState(), {

@@ -14,6 +14,7 @@ import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { pickCsvFile } from '../../services/files/pickCsvFile';
 import { runInTimeSlices } from '../../services/runInTimeSlices';
+import { waitForHistory } from '../../store/waitForHistory';
 import { pickProjectColor } from '../../theme/projectColors';
 import { useImportQuestions } from './useImportQuestions';
 
@@ -76,7 +77,7 @@ export function useCsvImport() {
     const ownRows = navigation.isFocused() && (await pickPersonRows(parsed));
     if (!ownRows) return START_STATE;
 
-    await store.getState().loadHistory();
+    await waitForHistory(store);
     const context = { ...store.getState(), createId, pickColor: pickProjectColor };
     return { step: 'preview', plan: await runPhase('matching', planImport(ownRows, context)) };
   }

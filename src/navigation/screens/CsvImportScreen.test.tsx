@@ -1,21 +1,31 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 
 import { readCsvFixture } from '../../../test/support/csv';
-import { navigateTo, pressButton, pressControl, renderApp } from '../../../test/support/renderApp';
+import { buildEntry } from '../../../test/support/documents';
+import {
+  advanceTime,
+  navigateTo,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/support/renderApp';
 import { hasUnsavedWork } from '../../hooks/useUnsavedWork';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-async function chooseFile(content: string | Uint8Array, size = content.length) {
+function mockPickedFile(content: string | Uint8Array, size = content.length) {
   const file = new File(Paths.cache, 'import.csv');
   file.create({ overwrite: true });
   file.write(content);
   jest
     .mocked(getDocumentAsync)
     .mockResolvedValue({ canceled: false, assets: [{ uri: file.uri, size }] });
+}
 
+async function chooseFile(content: string | Uint8Array, size?: number) {
+  mockPickedFile(content, size);
   const app = await renderApp();
   await navigateTo('CsvImport');
   await pressButton('Choose a CSV file');
@@ -42,6 +52,23 @@ test('the preview says how many new projects get no rate', async () => {
   await chooseFile('Date,Hours,Project\n2026-11-05,1,Website');
 
   expect(screen.getByText(/^1 new project gets no rate or fixed price/)).toBeOnTheScreen();
+});
+
+test('an import during a first download leaves out an entry that arrives later', async () => {
+  mockPickedFile(
+    'Date,Start,End,Description\n2027-01-13,09:00,10:00,call\n2027-01-13,11:00,12:00,design',
+  );
+  const { putDocuments, setHistoryDownloading } = (await renderApp()).store.getState();
+  act(() => setHistoryDownloading(true));
+  await navigateTo('CsvImport');
+  await pressButton('Choose a CSV file');
+
+  const document = buildEntry({ description: 'call' });
+  await act(() => putDocuments([{ collection: 'timeEntries', document }]));
+  act(() => setHistoryDownloading(false));
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Import 1 entry' })).toBeOnTheScreen();
 });
 
 test('imported time appears in Reports', async () => {

@@ -12,6 +12,7 @@ import {
   parseTime,
 } from '../../../test/support/documents';
 import {
+  advanceTime,
   navigateTo,
   openTab,
   pressButton,
@@ -73,9 +74,13 @@ async function openAnalytics(options: TestWorkspaceOptions) {
   await navigateTo('Analytics');
 }
 
+function readSharedFile(): Promise<string> {
+  return new File(jest.mocked(shareAsync).mock.lastCall[0]).text();
+}
+
 async function exportCsv(buttonName: string | RegExp = 'Export CSV'): Promise<string> {
   await pressButton(buttonName);
-  return new File(jest.mocked(shareAsync).mock.lastCall[0]).text();
+  return readSharedFile();
 }
 
 beforeEach(() => jest.mocked(shareAsync).mockReset());
@@ -205,6 +210,20 @@ describe('export', () => {
     await openTab('Settings');
 
     expect(readCsvColumn(await exportCsv(/^Export all/), 'Date')).toEqual(['2020-05-04']);
+  });
+
+  test('an export during a first download includes an entry that arrives later', async () => {
+    const { putDocuments, setHistoryDownloading } = (await renderApp(HOURLY_WORK)).store.getState();
+    act(() => setHistoryDownloading(true));
+    await openTab('Reports');
+    await pressButton('Export CSV');
+
+    const document = buildEntry({ description: 'downloaded' });
+    await act(() => putDocuments([{ collection: 'timeEntries', document }]));
+    act(() => setHistoryDownloading(false));
+    await advanceTime();
+
+    expect(readCsvColumn(await readSharedFile(), 'Description')).toContain('downloaded');
   });
 
   test('a failure to share is shown', async () => {
