@@ -54,10 +54,12 @@ export function resolveRate(
   return { amount: 0, source: 'none' };
 }
 
-/** Returns whether `project` is billed by the hour and has no rate at `timestamp`, not even 0. */
-export function isRateMissing(pricing: Pricing, project: Project, timestamp: number): boolean {
+/** Returns whether `project` is billed by the hour and has no own or inherited rate at any time. */
+export function isRateMissing(pricing: Pricing, project: Project): boolean {
   const isBilledHourly = project.billable && project.billing === 'hourly';
-  return isBilledHourly && resolveRate(pricing, project.id, timestamp).source === 'none';
+  const hasAnyRate = (subjectId: string | null) =>
+    getRateFields(pricing, subjectId).hourly_rate.some(({ amount }) => amount !== null);
+  return isBilledHourly && !hasAnyRate(project.id) && !hasAnyRate(project.client_id);
 }
 
 export function getFixedPrice(pricing: Pricing, projectId: string): ExactAmount {

@@ -347,3 +347,25 @@ test('the breakdown marks a project that has no rate', async () => {
 
   expect(screen.getByText('Northwind · No rate')).toBeOnTheScreen();
 });
+
+test('the breakdown does not mark time that has a value after its rate has ended', async () => {
+  const hourlyRate = [
+    { effective_from: null, amount: 90 },
+    { effective_from: parseTime('00:00'), amount: null },
+  ];
+  const entry = buildEntry({
+    project_id: 'project1',
+    start: parseTime('09:00', '2027-01-12'),
+    end: parseTime('10:00', '2027-01-12'),
+  });
+
+  await openReports({
+    ...HOURLY_WORK,
+    rates: [buildRate('client1', null, { hourly_rate: hourlyRate })],
+    timeEntries: [entry],
+  });
+
+  expect(
+    screen.getByRole('button', { name: 'Website, Northwind, 1:00, €90.00' }),
+  ).toBeOnTheScreen();
+});
