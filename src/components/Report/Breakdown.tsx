@@ -68,9 +68,10 @@ export function Breakdown({ report, onOpenEntries }: BreakdownProps) {
             key={id}
             title={name}
             subtitle={joinDetails([
-              clientName,
               project && isRateMissing(project) && t('report.noRate'),
               isAdmin && totals.isProvisional && t('report.provisional'),
+              // Last, so that a long name cannot truncate a caveat about the amount.
+              clientName,
             ])}
             workMs={totals.workMs}
             maxMs={report.total.workMs}

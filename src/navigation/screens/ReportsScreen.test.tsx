@@ -345,7 +345,7 @@ test('the breakdown marks a project that has no rate', async () => {
 
   await openTab('Reports');
 
-  expect(screen.getByText('Northwind · No rate')).toBeOnTheScreen();
+  expect(screen.getByText('No rate · Northwind')).toBeOnTheScreen();
 });
 
 test('the breakdown does not mark time that has a value after its rate has ended', async () => {
